@@ -1,0 +1,25 @@
+import * as v from 'valibot'
+import { MAX_TRANSCRIPT_LENGTH } from './limits.ts'
+import { ACTIONS, CHANNELS, LANGUAGES } from './vocabulary.ts'
+
+export const parseRequestSchema = v.object({
+  installId: v.pipe(v.string(), v.uuid()),
+  transcript: v.pipe(v.string(), v.maxLength(MAX_TRANSCRIPT_LENGTH)),
+  language: v.picklist(LANGUAGES),
+})
+export type ParseRequest = v.InferOutput<typeof parseRequestSchema>
+
+export const parseResponseSchema = v.object({
+  action: v.picklist(ACTIONS),
+  contactQuery: v.string(),
+  channel: v.nullable(v.picklist(CHANNELS)),
+  messageText: v.nullable(v.string()),
+  confidence: v.pipe(v.number(), v.minValue(0), v.maxValue(1)),
+})
+export type ParseResponse = v.InferOutput<typeof parseResponseSchema>
+
+export const parsedCommandSchema = v.object({
+  ...parseResponseSchema.entries,
+  source: v.picklist(['server', 'local']),
+})
+export type ParsedCommand = v.InferOutput<typeof parsedCommandSchema>

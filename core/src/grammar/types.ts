@@ -1,0 +1,34 @@
+import type { Action, Channel, Messenger, NumberLabel } from '../command/index.ts'
+
+/** One interpretation of a transcript, derived without an address book. */
+export interface CommandParse {
+  action: Action
+  /** The name as spoken, without a determiner or number label. Empty when nobody was named. */
+  contactQuery: string
+  /** `phone` for a call, `facetime` for FaceTime, null for a message that names no app. */
+  channel: Channel | null
+  body: MessageBody | null
+  numberLabel: NumberLabel | null
+  /** True for FaceTime audio. */
+  isAudioOnly: boolean
+  /** The messenger named in a call command, as in "Call Mom on Viber". */
+  callMessenger: Messenger | null
+  /** Set when `contactQuery` is a dictated number ("+" and digits) or e-mail address. */
+  spokenTarget: { kind: 'phone' | 'email'; value: string } | null
+  /** From 0 to 1. */
+  confidence: number
+}
+
+export interface MessageBody {
+  /**
+   * The message exactly as spoken. An introducing "that", "saying" or "що" is excluded; "if", "to",
+   * "чи" and "щоб" are included, because they mark a question or a request.
+   */
+  exactText: string
+  /** `exactText` with self-corrections applied: "at six, no, seven" becomes "at seven". */
+  correctedText: string
+  /** The class of the command verb. `send` covers text, message, e-mail and write. */
+  verbClass: 'tell' | 'ask' | 'remind' | 'send'
+  /** What introduced the body: "that" or "що"; a quotative such as "saying" or a colon; or nothing. */
+  introducer: 'complementizer' | 'quotative' | 'none'
+}
