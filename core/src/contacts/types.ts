@@ -45,3 +45,10 @@ export interface ContactMatch {
   /** Orders matches by trust, from 0 (no match) to 1 (exact). */
   score: number
 }
+
+/** A person and target that the user accepted for a spoken name, taken from History. */
+export interface PastChoice {
+  contactId: string
+  contactQuery: string
+  target: string
+}

@@ -1,0 +1,2 @@
+export { resolveCommand } from './resolve-command.ts'
+export type * from './types.ts'
