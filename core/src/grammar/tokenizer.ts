@@ -1,0 +1,47 @@
+export interface Token {
+  /** As written: `source.slice(start, end)`. */
+  text: string
+  /** `text` in lower case, for lookups. */
+  key: string
+  /** `number` starts with a digit or "+". `symbol` covers emoji, currency signs and the rest. */
+  kind: 'word' | 'number' | 'punctuation' | 'symbol'
+  start: number
+  end: number
+}
+
+// An alphanumeric run with its inner connectors: any of ' - _ @ . and, between digits, any of , : /
+const TOKEN_PATTERN =
+  /(?:\+(?=\d))?[\p{L}\p{N}](?:[\p{L}\p{N}\p{M}]|['_@.-](?=[\p{L}\p{N}])|(?<=\d)[,:/](?=\d))*|\S/gu
+
+/**
+ * Returns `transcript` in NFC with straight apostrophes and single spaces. Control characters,
+ * invisible formatting marks and lone surrogates are removed. Idempotent.
+ */
+export function normalizeTranscript(transcript: string): string {
+  return transcript
+    .replace(/[\p{Cs}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/gu, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .normalize('NFC')
+    .replace(/[‘’ʼ`´]/g, "'")
+    .trim()
+}
+
+/**
+ * Splits normalized `text` into tokens. Contractions, hyphenated words, e-mail addresses and
+ * numbers such as "6:30" or "1,200.50" are one token each.
+ */
+export function tokenize(text: string): Token[] {
+  return Array.from(text.matchAll(TOKEN_PATTERN), (match) => ({
+    text: match[0],
+    key: match[0].toLowerCase(),
+    kind: classifyToken(match[0]),
+    start: match.index,
+    end: match.index + match[0].length,
+  }))
+}
+
+function classifyToken(text: string): Token['kind'] {
+  if (/^\p{L}/u.test(text)) return 'word'
+  if (/^\+?\p{N}/u.test(text)) return 'number'
+  return /^\p{P}/u.test(text) ? 'punctuation' : 'symbol'
+}
