@@ -1,0 +1,1 @@
+export { loadConfig, type Config, type Environment, type ModelConfig } from './load-config.ts'

@@ -1,0 +1,2 @@
+export { createApp } from './create-app.ts'
+export { startHttpServer, type RunningServer } from './http-server.ts'

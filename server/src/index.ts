@@ -1,0 +1,3 @@
+import { runServer } from './runtime/index.ts'
+
+void runServer(process.env)

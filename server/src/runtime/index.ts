@@ -1,0 +1,2 @@
+export { runServer } from './run-server.ts'
+export { startServer } from './start-server.ts'
