@@ -1,0 +1,119 @@
+import type { MessageBody } from '@sayso/core/grammar'
+import type { BodyToken } from './tokens.ts'
+
+/** The agreement class of a noun or pronoun. Plurals have no gender in either language. */
+export type Gender = 'masculine' | 'feminine' | 'plural'
+
+export interface NounMention {
+  type: 'noun'
+  /** Null for a singular noun of unknown gender. */
+  gender: Gender | null
+  isAnimate: boolean
+  isSubject: boolean
+}
+
+export interface PronounMention {
+  type: 'pronoun'
+  index: number
+  gender: Gender
+  /** An `object` cannot refer to the subject of its own clause; an `oblique` ("with him") can. */
+  role: 'subject' | 'object' | 'oblique' | 'possessive' | 'reflexive'
+  /** Which earlier nouns it could refer to instead of the recipient. */
+  antecedents: 'any' | 'animate' | 'none'
+}
+
+/** The start of a clause, or a subject that is neither a noun nor a third-person pronoun. */
+interface SubjectMention {
+  type: 'subject'
+  referent: 'recipient' | 'speaker' | 'unknown'
+}
+
+export type Mention = NounMention | PronounMention | SubjectMention
+
+interface DiscourseState {
+  recipientGender: Gender | null
+  /** True once the command's wording or an earlier pronoun shows that the speech is reported. */
+  isReported: boolean
+  hasSpeaker: boolean
+  subject: NounMention | SubjectMention['referent']
+  animateCounts: Record<Gender, number>
+  inanimateCounts: Record<Gender, number>
+}
+
+/** "Tell Anna she won" is reported by its wording; "Text Anna she won" may be dictated verbatim. */
+export function hasReportingFrame({ verbClass, introducer }: MessageBody): boolean {
+  return verbClass !== 'send' || introducer === 'complementizer'
+}
+
+/**
+ * Sets `isRecipient` on each pronoun of `mentions` that can only refer to the recipient. A pronoun
+ * with another possible antecedent is left unmarked.
+ */
+export function markRecipientPronouns(
+  tokens: readonly BodyToken[],
+  mentions: readonly Mention[],
+  context: Pick<DiscourseState, 'recipientGender' | 'isReported'>
+): BodyToken[] {
+  const state: DiscourseState = {
+    ...context,
+    hasSpeaker: false,
+    subject: 'unknown',
+    animateCounts: { masculine: 0, feminine: 0, plural: 0 },
+    inanimateCounts: { masculine: 0, feminine: 0, plural: 0 },
+  }
+  const recipientIndexes = new Set<number>()
+  for (const mention of mentions) {
+    if (mention.type === 'subject') {
+      state.subject = mention.referent
+      state.hasSpeaker ||= mention.referent === 'speaker'
+    } else if (mention.type === 'noun') {
+      addAntecedent(state, mention)
+    } else if (refersToRecipient(state, mention)) {
+      recipientIndexes.add(mention.index)
+      state.recipientGender = mention.gender
+      state.isReported = true
+      if (mention.role === 'subject') state.subject = 'recipient'
+    } else {
+      addAntecedent(state, describeThirdParty(state, mention))
+    }
+  }
+  return tokens.map((token, index) =>
+    recipientIndexes.has(index) ? { ...token, isRecipient: true } : token
+  )
+}
+
+function refersToRecipient(state: DiscourseState, pronoun: PronounMention): boolean {
+  const { gender, role, antecedents } = pronoun
+  const { subject } = state
+  if (!listGenders(state.recipientGender).includes(gender)) return false
+  if (!state.isReported && (role === 'subject' || !state.hasSpeaker)) return false
+  if (subject === 'recipient' && role === 'reflexive') return true
+  if (subject === 'recipient' && role === 'object') return false
+  if (antecedents === 'none') return true
+
+  // In "Sarah called her" the subject is not a possible antecedent: that would be "herself".
+  const excludesSubject =
+    role === 'object' &&
+    typeof subject === 'object' &&
+    listGenders(subject.gender).includes(gender) &&
+    (subject.isAnimate || antecedents === 'any')
+  const inanimateCount = antecedents === 'any' ? state.inanimateCounts[gender] : 0
+  return state.animateCounts[gender] + inanimateCount === (excludesSubject ? 1 : 0)
+}
+
+/** An unmarked pronoun denotes a person unless an inanimate noun accounts for it. */
+function describeThirdParty(state: DiscourseState, pronoun: PronounMention): NounMention {
+  const { gender, role, antecedents } = pronoun
+  const isAnimate = antecedents !== 'any' || state.inanimateCounts[gender] === 0
+  return { type: 'noun', gender, isAnimate, isSubject: role === 'subject' }
+}
+
+function addAntecedent(state: DiscourseState, noun: NounMention): void {
+  const counts = noun.isAnimate ? state.animateCounts : state.inanimateCounts
+  for (const gender of listGenders(noun.gender)) counts[gender] += 1
+  if (noun.isSubject) state.subject = noun
+}
+
+function listGenders(gender: Gender | null): Gender[] {
+  return gender ? [gender] : ['masculine', 'feminine']
+}
