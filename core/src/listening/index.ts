@@ -1,0 +1,1 @@
+export type { RecognitionErrorCode, RecognitionEvent } from './recognition-event.ts'

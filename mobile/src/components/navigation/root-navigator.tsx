@@ -1,0 +1,28 @@
+import { PortalHost } from '@rn-primitives/portal'
+import { Stack, ThemeProvider } from 'expo-router'
+import { StatusBar } from 'expo-status-bar'
+import type { ReactNode } from 'react'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { useStore } from 'zustand'
+import { useNavigationTheme } from '@/lib/theme/use-navigation-theme'
+import { useThemePreference } from '@/lib/theme/use-theme-preference'
+import { useRuntime } from '@/lib/use-runtime'
+
+const MODAL_OPTIONS = { presentation: 'fullScreenModal', animation: 'slide_from_bottom' } as const
+
+export function RootNavigator(): ReactNode {
+  useThemePreference(useStore(useRuntime().stores.settings, (settings) => settings.theme))
+  const theme = useNavigationTheme()
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider value={theme}>
+        <StatusBar style={theme.dark ? 'light' : 'dark'} />
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="permission" options={MODAL_OPTIONS} />
+        </Stack>
+        <PortalHost />
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  )
+}

@@ -1,0 +1,24 @@
+import { router } from 'expo-router'
+import { useEffect, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
+import { Screen } from '@/components/screen/screen'
+import { useRuntime } from '@/lib/use-runtime'
+import { PermissionExplainer } from './permission-explainer'
+
+export function ContactsPermissionScreen(): ReactNode {
+  const { t } = useTranslation()
+  const hasAccess = useStore(
+    useRuntime().stores.permissions,
+    ({ contacts }) => contacts === 'granted' || contacts === 'limited'
+  )
+  useEffect(() => {
+    if (hasAccess) router.back()
+  }, [hasAccess])
+
+  return (
+    <Screen title={t('common.appName')} closeButton={{ label: t('common.close'), onPress: () => router.back() }}>
+      <PermissionExplainer reason="contacts-denied" />
+    </Screen>
+  )
+}

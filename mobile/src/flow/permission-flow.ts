@@ -1,0 +1,68 @@
+import type { ContactsPermission } from '@/ports/contacts'
+import type { SpeechPermission } from '@/ports/recognizer'
+import type { FlowContext } from './flow-context'
+
+/** Keeps the permission store current. No method rejects: a failed call keeps the last value. */
+export interface PermissionFlow {
+  refreshPermissions(): Promise<void>
+  requestSpeechPermission(): Promise<SpeechPermission>
+  requestContactsPermission(): Promise<ContactsPermission>
+  /** Opens system settings for a denied permission, unless a new request succeeds. */
+  recoverPermission(name: 'speech' | 'contacts'): Promise<void>
+}
+
+export function createPermissionFlow(context: FlowContext): PermissionFlow {
+  const { recognizer, contacts, appLifecycle, linkOpener } = context
+  const store = context.stores.permissions
+
+  async function storeSpeechPermission(
+    query: Promise<SpeechPermission>
+  ): Promise<SpeechPermission> {
+    const permission = await query.catch(() => store.getState().speech)
+    store.setState({ speech: permission })
+    return permission
+  }
+
+  async function storeContactsPermission(
+    query: Promise<ContactsPermission>
+  ): Promise<ContactsPermission> {
+    const permission = await query.catch(() => store.getState().contacts)
+    store.setState({ contacts: permission })
+    return permission
+  }
+
+  async function refreshPermissions(): Promise<void> {
+    await Promise.all([
+      storeSpeechPermission(recognizer.getPermission()),
+      storeContactsPermission(contacts.getPermission()),
+    ])
+  }
+
+  function requestSpeechPermission(): Promise<SpeechPermission> {
+    return storeSpeechPermission(recognizer.requestPermission())
+  }
+
+  function requestContactsPermission(): Promise<ContactsPermission> {
+    return storeContactsPermission(contacts.requestPermission())
+  }
+
+  async function recoverPermission(name: 'speech' | 'contacts'): Promise<void> {
+    // Android reports an expired "Only this time" grant as denied, although it would prompt again.
+    const permission = await (name === 'speech'
+      ? requestSpeechPermission()
+      : requestContactsPermission())
+    if (permission !== 'granted' && permission !== 'limited') await linkOpener.openSystemSettings()
+  }
+
+  // The user may be returning from system settings.
+  appLifecycle.onChange((status) => {
+    if (status === 'active') void refreshPermissions()
+  })
+
+  return {
+    refreshPermissions,
+    requestSpeechPermission,
+    requestContactsPermission,
+    recoverPermission,
+  }
+}
