@@ -3,7 +3,8 @@ import type { AppLifecycle, AppStatus } from '@/ports/app-lifecycle'
 
 export const systemAppLifecycle: AppLifecycle = {
   getStatus: () => convertAppState(AppState.currentState),
-  onChange: (listener) => AppState.addEventListener('change', (state) => listener(convertAppState(state))),
+  onChange: (listener) =>
+    AppState.addEventListener('change', (state) => listener(convertAppState(state))),
 }
 
 function convertAppState(state: AppStateStatus): AppStatus {

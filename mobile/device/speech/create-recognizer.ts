@@ -37,7 +37,10 @@ export function createRecognizer(speechModule: SpeechModule, device: DeviceInfo)
   }
 
   function canUseFallbackService(): boolean {
-    return androidService === undefined && speechModule.getSpeechRecognitionServices().includes(ANDROID_FALLBACK_SERVICE)
+    return (
+      androidService === undefined &&
+      speechModule.getSpeechRecognitionServices().includes(ANDROID_FALLBACK_SERVICE)
+    )
   }
 
   function emitError(code: RecognitionErrorCode): void {
@@ -61,7 +64,10 @@ export function createRecognizer(speechModule: SpeechModule, device: DeviceInfo)
   speechModule.addListener('end', emitEnd)
   speechModule.addListener('error', ({ error }) => emitError(ERROR_CODES[error] ?? 'failed'))
   speechModule.addListener('result', ({ isFinal, results }) => {
-    activeRequest?.onEvent({ type: isFinal ? 'final' : 'partial', text: results[0]?.transcript ?? '' })
+    activeRequest?.onEvent({
+      type: isFinal ? 'final' : 'partial',
+      text: results[0]?.transcript ?? '',
+    })
   })
   // `value` is nominally from -2 to 10, below 0 is inaudible, and Android does not clamp it.
   speechModule.addListener('volumechange', ({ value }) => {

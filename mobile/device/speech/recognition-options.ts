@@ -17,7 +17,10 @@ const ENGLISH_REGIONS = ['AU', 'CA', 'GB', 'IE', 'IN', 'NZ', 'ZA']
 // Hints can be sent to the recogniser's vendor, so they must never include contact names.
 const HINT_PHRASES = ['FaceTime', 'WhatsApp', 'Telegram', 'Viber', 'Signal', 'iMessage']
 
-export function buildRecognitionOptions(language: Language, device: DeviceInfo): ExpoSpeechRecognitionOptions {
+export function buildRecognitionOptions(
+  language: Language,
+  device: DeviceInfo
+): ExpoSpeechRecognitionOptions {
   const supportsUnmasking = device.os === 'android' && device.osVersion >= ANDROID_13_API_LEVEL
   return {
     lang: getRecognitionLocale(language, device.region),
