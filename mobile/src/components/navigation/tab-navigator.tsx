@@ -1,7 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs'
-import History from 'lucide-react-native/icons/rotate-ccw-clock'
 import Mic from 'lucide-react-native/icons/mic'
-import Settings2 from 'lucide-react-native/icons/settings-2'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -11,11 +9,7 @@ import { useTheme } from '@/lib/theme/use-theme'
 
 const TAB_BAR_HEIGHT = 58
 
-const TABS = [
-  { route: 'index', name: 'speak', icon: Mic },
-  { route: 'history', name: 'history', icon: History },
-  { route: 'settings', name: 'settings', icon: Settings2 },
-] as const
+const TABS = [{ route: 'index', name: 'speak', icon: Mic }] as const
 
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation()
@@ -28,7 +22,12 @@ export function TabNavigator(): ReactNode {
         tabBarInactiveTintColor: colors['muted-foreground'],
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontFamily: FONT_FAMILIES['sans-medium'], fontWeight: 'normal', fontSize: 12, lineHeight: 16 },
+        tabBarLabelStyle: {
+          fontFamily: FONT_FAMILIES['sans-medium'],
+          fontWeight: 'normal',
+          fontSize: 12,
+          lineHeight: 16,
+        },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 },
       }}>
       {TABS.map(({ route, name, icon }) => (
@@ -37,7 +36,9 @@ export function TabNavigator(): ReactNode {
           name={route}
           options={{
             title: t(`common.tabs.${name}`),
-            tabBarIcon: ({ focused }) => <Icon icon={icon} size={24} color={focused ? 'primary' : 'muted-foreground'} />,
+            tabBarIcon: ({ focused }) => (
+              <Icon icon={icon} size={24} color={focused ? 'primary' : 'muted-foreground'} />
+            ),
           }}
         />
       ))}

@@ -17,7 +17,9 @@ export function ContactsPermissionScreen(): ReactNode {
   }, [hasAccess])
 
   return (
-    <Screen title={t('common.appName')} closeButton={{ label: t('common.close'), onPress: () => router.back() }}>
+    <Screen
+      title={t('common.appName')}
+      closeButton={{ label: t('common.close'), onPress: () => router.back() }}>
       <PermissionExplainer reason="contacts-denied" />
     </Screen>
   )

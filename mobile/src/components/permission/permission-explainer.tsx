@@ -26,10 +26,15 @@ export function PermissionExplainer({ reason, children }: PermissionExplainerPro
   const { t } = useTranslation()
   const { permissionFlow } = useRuntime()
   return (
-    <EmptyState icon={REASON_ICONS[reason]} title={t(`permission.${reason}.title`)} body={t(`permission.${reason}.body`)}>
+    <EmptyState
+      icon={REASON_ICONS[reason]}
+      title={t(`permission.${reason}.title`)}
+      body={t(`permission.${reason}.body`)}>
       <Button
         label={t('permission.openSettings')}
-        onPress={() => permissionFlow.recoverPermission(reason === 'contacts-denied' ? 'contacts' : 'speech')}
+        onPress={() =>
+          permissionFlow.recoverPermission(reason === 'contacts-denied' ? 'contacts' : 'speech')
+        }
       />
       {children}
     </EmptyState>

@@ -22,10 +22,17 @@ interface ScreenProps {
 export function Screen({ title, accessory, closeButton, children }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets()
   return (
-    <View className="flex-1 bg-background" style={{ paddingTop: insets.top, paddingBottom: closeButton ? insets.bottom : 0 }}>
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingTop: insets.top, paddingBottom: closeButton ? insets.bottom : 0 }}>
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         <View className="min-h-16 flex-row items-center gap-3 px-4 py-2">
-          <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE} className="flex-1">
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+            className="flex-1">
             {title}
           </Text>
           {accessory}

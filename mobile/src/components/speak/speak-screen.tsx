@@ -10,7 +10,9 @@ export function SpeakScreen(): ReactNode {
   const permission = useStore(useRuntime().stores.permissions, (state) => state.speech)
   return (
     <Screen title={t('common.appName')}>
-      {permission !== 'granted' && permission !== 'undetermined' && <PermissionExplainer reason={permission} />}
+      {permission !== 'granted' && permission !== 'undetermined' && (
+        <PermissionExplainer reason={permission} />
+      )}
     </Screen>
   )
 }
