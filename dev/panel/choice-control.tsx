@@ -12,7 +12,12 @@ interface ChoiceControlProps<State, Field extends keyof State> {
 }
 
 /** A radio group bound to one field of a control store. */
-export function ChoiceControl<State, Field extends keyof State>({ label, store, field, options }: ChoiceControlProps<State, Field>): ReactNode {
+export function ChoiceControl<State, Field extends keyof State>({
+  label,
+  store,
+  field,
+  options,
+}: ChoiceControlProps<State, Field>): ReactNode {
   const value = useStore(store, (state) => state[field])
   return (
     <View className="gap-1.5">

@@ -13,7 +13,11 @@ export function DevShell({ children }: { children: ReactNode }): ReactNode {
   const isWide = useWindowDimensions().width >= WIDE_WINDOW_WIDTH
   const [isPanelOpen, setPanelOpen] = useState(false)
   return (
-    <View className={mergeClassNames('flex-1 flex-row items-center justify-center gap-6 bg-muted', isWide && 'p-4')}>
+    <View
+      className={mergeClassNames(
+        'flex-1 flex-row items-center justify-center gap-6 bg-muted',
+        isWide && 'p-4'
+      )}>
       <View
         role="main"
         className={mergeClassNames(
@@ -28,12 +32,16 @@ export function DevShell({ children }: { children: ReactNode }): ReactNode {
         </View>
       )}
       {!isWide && isPanelOpen && (
-        <View className="absolute inset-0 bg-card native:pt-12">
+        <View className="native:pt-12 absolute inset-0 bg-card">
           <DevPanel onClose={() => setPanelOpen(false)} />
         </View>
       )}
       {!isWide && !isPanelOpen && (
-        <View role="complementary" aria-label="Stand-ins" testID="dev-panel-tab" className="absolute right-0 top-1/2">
+        <View
+          role="complementary"
+          aria-label="Stand-ins"
+          testID="dev-panel-tab"
+          className="absolute right-0 top-1/2">
           <Pressable
             role="button"
             aria-label="Open the stand-in panel"

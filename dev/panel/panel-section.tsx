@@ -11,7 +11,11 @@ interface PanelSectionProps {
   children: ReactNode
 }
 
-export function PanelSection({ title, isInitiallyExpanded = false, children }: PanelSectionProps): ReactNode {
+export function PanelSection({
+  title,
+  isInitiallyExpanded = false,
+  children,
+}: PanelSectionProps): ReactNode {
   const [isExpanded, setExpanded] = useState(isInitiallyExpanded)
   return (
     <View className="border-t border-border">

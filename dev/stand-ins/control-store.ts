@@ -9,7 +9,10 @@ const controlStores: Record<string, StoreApi<object>> = {}
 Object.assign(globalThis, { saysoControls: controlStores })
 
 /** The settings of one stand-in. The panel edits them, and they survive a reload. */
-export function createControlStore<State extends object>(name: string, defaultState: State): StoreApi<State> {
+export function createControlStore<State extends object>(
+  name: string,
+  defaultState: State
+): StoreApi<State> {
   const store = createStore<State>(() => defaultState)
   controlStores[name] = store
   return store

@@ -9,7 +9,11 @@ interface LinkControls {
   copiedText: string | null
 }
 
-export const linkControls = createControlStore<LinkControls>('links', { platform: 'ios', openedUrls: [], copiedText: null })
+export const linkControls = createControlStore<LinkControls>('links', {
+  platform: 'ios',
+  openedUrls: [],
+  copiedText: null,
+})
 
 export const fakeLinkOpener: LinkOpener = {
   getPlatform: () => linkControls.getState().platform,

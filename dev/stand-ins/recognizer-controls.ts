@@ -26,5 +26,6 @@ export const recognizerControls = createControlStore<RecognizerControls>('recogn
 
 // On a phone, an answered permission changes only in system settings.
 recognizerControls.subscribe((state, previous) => {
-  if (state.permission !== previous.permission && previous.permission !== 'undetermined') simulateReturnToApp()
+  if (state.permission !== previous.permission && previous.permission !== 'undetermined')
+    simulateReturnToApp()
 })

@@ -22,5 +22,7 @@ export const switchableRecognizer: Recognizer = {
 }
 
 function getSelectedRecognizer(): Recognizer {
-  return recognizerControls.getState().source === 'microphone' ? systemRecognizer : scriptedRecognizer
+  return recognizerControls.getState().source === 'microphone'
+    ? systemRecognizer
+    : scriptedRecognizer
 }

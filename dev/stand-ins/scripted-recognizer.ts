@@ -73,7 +73,8 @@ export function createScriptedRecognizer(): Recognizer {
       return recognizerControls.getState().permission
     },
     startRecognition(request) {
-      const phrase = recognizerControls.getState().phrase.trim() || DEFAULT_PHRASES[request.language]
+      const phrase =
+        recognizerControls.getState().phrase.trim() || DEFAULT_PHRASES[request.language]
       activeRequest = request
       remainingWords ??= phrase.split(/\s+/)
       scheduleEvent(emitStart)

@@ -2,7 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import type { KeyValueStorage } from '@/ports/key-value-storage'
 import { createControlStore } from './control-store'
 
-export const storageControls = createControlStore<{ state: 'working' | 'full' }>('storage', { state: 'working' })
+export const storageControls = createControlStore<{ state: 'working' | 'full' }>('storage', {
+  state: 'working',
+})
 
 export const faultInjectingStorage: KeyValueStorage = {
   ...AsyncStorage,

@@ -10,9 +10,24 @@ import { PanelSection } from '../panel-section'
 export function DeviceSection(): ReactNode {
   return (
     <PanelSection title="Device">
-      <ChoiceControl label="Storage" store={storageControls} field="state" options={['working', 'full']} />
-      <Button variant="outline" size="small" label="Leave the app and return" onPress={simulateReturnToApp} />
-      <Button variant="outline" size="small" label="Reset to a fresh install" onPress={resetInstall} />
+      <ChoiceControl
+        label="Storage"
+        store={storageControls}
+        field="state"
+        options={['working', 'full']}
+      />
+      <Button
+        variant="outline"
+        size="small"
+        label="Leave the app and return"
+        onPress={simulateReturnToApp}
+      />
+      <Button
+        variant="outline"
+        size="small"
+        label="Reset to a fresh install"
+        onPress={resetInstall}
+      />
     </PanelSection>
   )
 }

@@ -17,7 +17,12 @@ export function PhraseSection(): ReactNode {
         value={phrase}
         onChangeText={(text) => recognizerControls.setState({ phrase: text })}
       />
-      <ChoiceControl label="Source" store={recognizerControls} field="source" options={['scripted', 'microphone']} />
+      <ChoiceControl
+        label="Source"
+        store={recognizerControls}
+        field="source"
+        options={['scripted', 'microphone']}
+      />
     </PanelSection>
   )
 }

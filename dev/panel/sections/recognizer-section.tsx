@@ -10,16 +10,37 @@ export function RecognizerSection(): ReactNode {
         label="Behaviour"
         store={recognizerControls}
         field="behavior"
-        options={['speaks', 'restarts', 'silent', 'busy', 'network', 'failed', 'interrupted', 'microphone-unavailable', 'language-unavailable', 'service-unavailable']}
+        options={[
+          'speaks',
+          'restarts',
+          'silent',
+          'busy',
+          'network',
+          'failed',
+          'interrupted',
+          'microphone-unavailable',
+          'language-unavailable',
+          'service-unavailable',
+        ]}
       />
-      <ChoiceControl label="Milliseconds per word" store={recognizerControls} field="wordIntervalMs" options={[20, 280, 700]} />
+      <ChoiceControl
+        label="Milliseconds per word"
+        store={recognizerControls}
+        field="wordIntervalMs"
+        options={[20, 280, 700]}
+      />
       <ChoiceControl
         label="Speech permission"
         store={recognizerControls}
         field="permission"
         options={['undetermined', 'granted', 'microphone-denied', 'speech-denied', 'restricted']}
       />
-      <ChoiceControl label="Answer to the speech dialog" store={recognizerControls} field="dialogAnswer" options={['granted', 'microphone-denied']} />
+      <ChoiceControl
+        label="Answer to the speech dialog"
+        store={recognizerControls}
+        field="dialogAnswer"
+        options={['granted', 'microphone-denied']}
+      />
     </PanelSection>
   )
 }
