@@ -1,8 +1,11 @@
+import type { Ads } from './ads'
 import type { AppLifecycle } from './app-lifecycle'
+import type { Billing } from './billing'
 import type { Contacts } from './contacts'
 import type { KeyValueStorage } from './key-value-storage'
 import type { LinkOpener } from './link-opener'
 import type { ParseClient } from './parse-client'
+import type { Push } from './push'
 import type { Recognizer } from './recognizer'
 
 export interface Clock {
@@ -19,4 +22,9 @@ export interface Adapters {
   recognizer: Recognizer
   contacts: Contacts
   linkOpener: LinkOpener
+  /** Without it, Plans says that purchases are not available. */
+  billing?: Billing
+  /** Without it, the app neither shows nor mentions ads. */
+  ads?: Ads
+  push?: Push
 }

@@ -1,16 +1,26 @@
 import type { Adapters } from '@/ports/adapters'
 import type { SystemServices } from '@/ports/system-services'
+import { loadAdFrequencyStore, type AdFrequencyStore } from './ad-frequency-store'
 import { loadDraftStore, type DraftStore } from './draft-store'
+import { loadEntitlementStore, type EntitlementStore } from './entitlement-store'
+import { loadHistoryStore, type HistoryStore } from './history-store'
 import { loadInstallId } from './install-id'
 import { createNoticeStore, type NoticeStore } from './notice-store'
 import { createPermissionStore, type PermissionStore } from './permission-store'
 import { createRecordStorage } from './persistence/record-storage'
 import { loadSettingsStore, type SettingsStore } from './settings-store'
+import { createTimeStore, type TimeStore } from './time-store'
+import { loadUsageStore, type UsageStore } from './usage-store'
 
 export interface Stores {
   installId: string
   settings: SettingsStore
   draft: DraftStore
+  history: HistoryStore
+  usage: UsageStore
+  entitlement: EntitlementStore
+  adFrequency: AdFrequencyStore
+  time: TimeStore
   notice: NoticeStore
   permissions: PermissionStore
 }
@@ -18,15 +28,24 @@ export interface Stores {
 export async function loadStores(services: Adapters & SystemServices): Promise<Stores> {
   const notice = createNoticeStore()
   const records = createRecordStorage(services.storage, notice.getState().showNotice)
-  const [installId, settings, draft] = await Promise.all([
+  const [installId, settings, draft, history, usage, entitlement, adFrequency] = await Promise.all([
     loadInstallId(records, services.createUuid),
     loadSettingsStore(records, services.getDeviceLanguage()),
     loadDraftStore(records),
+    loadHistoryStore(records),
+    loadUsageStore(records, services.clock.now()),
+    loadEntitlementStore(records),
+    loadAdFrequencyStore(records),
   ])
   return {
     installId,
     settings,
     draft,
+    history,
+    usage,
+    entitlement,
+    adFrequency,
+    time: createTimeStore(services.clock, services.appLifecycle),
     notice,
     permissions: createPermissionStore(),
   }

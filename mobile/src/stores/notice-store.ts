@@ -4,7 +4,7 @@ import type { StorageFailure } from './persistence/record-storage'
 const NOTICE_DURATION_MS = 5_000
 
 /** Each code is a key of the `notices` translations. */
-export type NoticeCode = StorageFailure
+export type NoticeCode = StorageFailure | 'adUnavailable' | 'adClosedEarly' | 'historyCleared'
 
 interface NoticeState {
   code: NoticeCode | null

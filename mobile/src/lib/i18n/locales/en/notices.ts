@@ -2,4 +2,7 @@ export const notices = {
   storageReadFailed: 'Some saved data couldn’t be read. The rest is safe.',
   storageWriteFailed:
     'Couldn’t save. Free up space on your phone, or changes will be lost when Sayso closes.',
+  adUnavailable: 'No ad is available right now. Try again later.',
+  adClosedEarly: 'Watch the ad to its end to get a command.',
+  historyCleared: 'History cleared',
 }

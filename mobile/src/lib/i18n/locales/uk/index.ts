@@ -1,3 +1,4 @@
+export { allowance } from './allowance'
 export { channels } from './channels'
 export { common } from './common'
 export { notices } from './notices'
