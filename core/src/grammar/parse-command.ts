@@ -1,78 +1,101 @@
-import { MESSENGERS, type Action, type Language } from '../command/index.ts'
-import { normalizeTranscript, tokenize } from './tokenizer.ts'
-import type { CommandParse, MessageBody } from './types.ts'
+import { LANGUAGES, type Language } from '../command/index.ts'
+import { parseBodyFirstCommand } from './body-first-command.ts'
+import { matchBodyLink } from './body-link.ts'
+import { buildCallParse, listCallParses } from './call-command.ts'
+import { applyCommandCorrection, isCancelled } from './command-corrections.ts'
+import { matchCommandHead, type CommandHead } from './command-head.ts'
+import { CONFIDENCE } from './confidence.ts'
+import { buildMessageParse, listMessageParses } from './message-command.ts'
+import { listNameEnds } from './name-boundary.ts'
+import { canStartName, findFixedNameEnd, findVerbComplement } from './recipient.ts'
+import { normalizeTranscript } from './tokenizer.ts'
+import type { CommandParse } from './types.ts'
+import { createUtterance, type Utterance } from './utterance.ts'
+import { isPersonWord } from './word-classes.ts'
 
-type VerbMeaning = Exclude<Action, 'message'> | MessageBody['verbClass']
-
-const VERBS: Record<Language, Map<string, VerbMeaning>> = {
-  en: new Map([
-    ['call', 'call'],
-    ['facetime', 'facetime'],
-    ['text', 'send'],
-    ['message', 'send'],
-    ['tell', 'tell'],
-    ['ask', 'ask'],
-    ['remind', 'remind'],
-  ]),
-  uk: new Map([
-    ['подзвони', 'call'],
-    ['зателефонуй', 'call'],
-    ['фейстайм', 'facetime'],
-    ['напиши', 'send'],
-    ['скажи', 'tell'],
-    ['передай', 'tell'],
-    ['запитай', 'ask'],
-    ['спитай', 'ask'],
-    ['попроси', 'ask'],
-    ['нагадай', 'remind'],
-  ]),
-}
-const APP_PREPOSITIONS = ['on', 'у', 'в']
-const COMPLEMENTIZERS = ['that', 'що']
-const CLAUSE_MARKERS = [...COMPLEMENTIZERS, 'if', 'whether', 'not', 'to', 'чи', 'щоб']
+/** Each correction parses the command again, so a limit keeps the time linear. */
+const MAX_COMMAND_CORRECTIONS = 4
 
 /** Returns the best interpretation of `transcript`, or null when it is not a command. */
 export function parseCommand(transcript: string, language: Language): CommandParse | null {
   return listCommandParses(transcript, language)[0] ?? null
 }
 
-/** Returns the best interpretation first, then those that end the name at another word. */
+/**
+ * Returns the best interpretation first, then those that differ in which words are the name.
+ * Returns none for a non-command. The wording of `language` is tried before that of the others.
+ */
 export function listCommandParses(transcript: string, language: Language): CommandParse[] {
   const text = normalizeTranscript(transcript)
-  const [verb, ...words] = tokenize(text).filter((token) => token.kind !== 'punctuation')
-  const meaning = VERBS[language].get(verb?.key ?? '')
-  if (!meaning) return []
-  const defaults = {
-    numberLabel: null,
-    isAudioOnly: false,
-    callMessenger: null,
-    spokenTarget: null,
-    confidence: 0.9,
+  for (const candidate of new Set([language, ...LANGUAGES])) {
+    const parses = parseUtterance(createUtterance(text, candidate), 0)
+    if (parses.length > 0) return parses
   }
-  const joinWords = (end: number): string =>
-    words
-      .slice(0, end)
-      .map((word) => word.text)
-      .join(' ')
-  if (meaning === 'call' || meaning === 'facetime') {
-    const channel = meaning === 'call' ? 'phone' : 'facetime'
-    return [
-      { ...defaults, action: meaning, contactQuery: joinWords(words.length), channel, body: null },
-    ]
+  return []
+}
+
+function parseUtterance(utterance: Utterance, correctionCount: number): CommandParse[] {
+  const head = matchCommandHead(utterance, 0)
+  if (!head || correctionCount > MAX_COMMAND_CORRECTIONS) return []
+  const correctedWords = applyCommandCorrection(utterance, head)
+  if (correctedWords)
+    return parseUtterance({ ...utterance, words: correctedWords }, correctionCount + 1)
+  if (isCancelled(utterance, head)) return []
+
+  const bodyFirstParse = parseBodyFirstCommand(utterance, head)
+  if (bodyFirstParse) return [bodyFirstParse]
+  const fixedNameEnd = findFixedNameEnd(utterance, head)
+  if (fixedNameEnd === null && !canStartName(utterance, head))
+    return parseWithoutName(utterance, head)
+
+  if ((head.verb.needsObject || head.verb.particle) && !head.hasObject) {
+    const complement = findVerbComplement(utterance, head)
+    if (complement) {
+      const features = { ...head.features, ...complement.value }
+      return [buildParse(utterance, { ...head, features }, complement.start, complement.end)]
+    }
+    if (!hasDictatedBody(utterance, head, fixedNameEnd)) return []
   }
-  const markerIndex = words
-    .slice(0, 3)
-    .findIndex(({ key }) => [...CLAUSE_MARKERS, ...APP_PREPOSITIONS].includes(key))
-  const nameEnd = Math.max(markerIndex, 1)
-  const hasAppPreposition = APP_PREPOSITIONS.includes(words[nameEnd]?.key ?? '')
-  const channel =
-    MESSENGERS.find((name) => hasAppPreposition && name === words[nameEnd + 1]?.key) ?? null
-  const markerStart = channel ? nameEnd + 2 : nameEnd
-  const hasComplementizer = COMPLEMENTIZERS.includes(words[markerStart]?.key ?? '')
-  const exactText = text.slice(words[markerStart + Number(hasComplementizer)]?.start ?? text.length)
-  const introducer = hasComplementizer ? 'complementizer' : 'none'
-  const body: MessageBody | null = exactText
-    ? { exactText, correctedText: exactText, verbClass: meaning, introducer }
-    : null
-  return [{ ...defaults, action: 'message', contactQuery: joinWords(nameEnd), channel, body }]
+  if (fixedNameEnd !== null) return [buildParse(utterance, head, fixedNameEnd)]
+  return head.features.action === 'message'
+    ? listMessageParses(utterance, head)
+    : listCallParses(utterance, head)
+}
+
+/** Accepts "make a call" and "send a text saying hello", but no bare verb and no "tell me". */
+function parseWithoutName(utterance: Utterance, head: CommandHead): CommandParse[] {
+  if (!head.hasObject || head.verb.isUsuallyNoun) return []
+  const parse = buildParse(utterance, head, head.end)
+  const isComplete = !parse.hasIgnoredWords && parse.body?.introducer !== 'none'
+  return isComplete ? [{ ...parse, confidence: CONFIDENCE.partial }] : []
+}
+
+/** Tells "send Anna I'm late" and "send to Anna on Viber" from "send Anna fifty dollars". */
+function hasDictatedBody(
+  utterance: Utterance,
+  head: CommandHead,
+  fixedNameEnd: number | null
+): boolean {
+  if (!head.verb.allowsBodyFirst || (fixedNameEnd === null && !isPersonWord(utterance, head.end)))
+    return false
+  const link = matchBodyLink(
+    utterance,
+    fixedNameEnd ?? listNameEnds(utterance, head)[0],
+    head.features
+  )
+  return (
+    link.isExplicit ||
+    link.features.messenger !== undefined ||
+    utterance.lexicon.sentenceOpeners.has(utterance.words, link.bodyStart)
+  )
+}
+
+function buildParse(
+  utterance: Utterance,
+  head: CommandHead,
+  nameEnd: number,
+  restStart = nameEnd
+): CommandParse {
+  const build = head.features.action === 'message' ? buildMessageParse : buildCallParse
+  return build(utterance, head, { start: head.end, end: nameEnd }, restStart)
 }

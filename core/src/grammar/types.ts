@@ -1,4 +1,4 @@
-import type { Action, Channel, Messenger, NumberLabel } from '../command/index.ts'
+import type { Action, Channel, Language, Messenger, NumberLabel } from '../command/index.ts'
 
 /** One interpretation of a transcript, derived without an address book. */
 export interface CommandParse {
@@ -15,6 +15,13 @@ export interface CommandParse {
   callMessenger: Messenger | null
   /** Set when `contactQuery` is a dictated number ("+" and digits) or e-mail address. */
   spokenTarget: { kind: 'phone' | 'email'; value: string } | null
+  /**
+   * True when spoken words were left unused, as in "Call Mom tomorrow", or "my brother Mike" read
+   * as "Mike". Such a command must not run automatically.
+   */
+  hasIgnoredWords: boolean
+  /** The language of the command's wording, which can differ from the requested one. */
+  language: Language
   /** From 0 to 1. */
   confidence: number
 }

@@ -1,0 +1,50 @@
+import { matchBodyLink } from './body-link.ts'
+import type { CommandHead } from './command-head.ts'
+import { buildMessageBody } from './message-body.ts'
+import { assembleMessageParse } from './message-command.ts'
+import { MAX_NAME_WORDS } from './recipient.ts'
+import type { CommandParse } from './types.ts'
+import { findIndexInRange, listIndexes, type Utterance } from './utterance.ts'
+import { isPersonWord } from './word-classes.ts'
+
+/** The name, a preposition and determiner before it, and an app or "please" after it. */
+const MAX_RECIPIENT_WORDS = MAX_NAME_WORDS + 4
+
+/** Parses a message that names its recipient last: "say hi to Anna", "передай привіт мамі". */
+export function parseBodyFirstCommand(
+  utterance: Utterance,
+  head: CommandHead
+): CommandParse | null {
+  const { words, lexicon } = utterance
+  if (head.features.action !== 'message' || !(head.verb.allowsBodyFirst || head.hasObject))
+    return null
+  const placeholder = lexicon.bodyPlaceholders.match(words, head.end)
+  const { features, bodyStart } = matchBodyLink(utterance, head.end, head.features)
+  // Without this check "send fifty dollars to Anna" would be a message.
+  const opener = lexicon.sentenceOpeners.match(words, bodyStart)
+  if (!placeholder && !opener && features.introducer !== 'quotative') return null
+
+  const firstIndex = Math.max(head.end + 1, words.length - MAX_RECIPIENT_WORDS)
+  for (const bodyEnd of listIndexes(firstIndex, words.length)) {
+    const preposition = lexicon.dativePrepositions.match(words, bodyEnd)
+    const followsGreeting = bodyEnd === opener?.end && !lexicon.subjects.has(words, bodyStart)
+    if (!preposition && !(lexicon.hasDativeCase && followsGreeting)) continue
+    const start = lexicon.determiners.skip(words, preposition?.end ?? bodyEnd)
+    const end =
+      findIndexInRange(start, words.length, (index) => !isPersonWord(utterance, index)) ??
+      words.length
+    const suffix = matchBodyLink(utterance, end, head.features)
+    if (end === start || suffix.bodyStart < words.length) continue
+    const body =
+      bodyEnd === placeholder?.end
+        ? null
+        : buildMessageBody(utterance, bodyStart, bodyEnd, features)
+    return assembleMessageParse(
+      utterance,
+      { start, end },
+      { ...features, ...suffix.features },
+      body
+    )
+  }
+  return null
+}

@@ -1,0 +1,185 @@
+import { matchBodyLink, matchMessageModifiers } from './body-link.ts'
+import { matchCallSuffix } from './call-command.ts'
+import { matchCommandHead, type CommandHead } from './command-head.ts'
+import { matchCorrectionMarker, type CorrectionMarker } from './correction-marker.ts'
+import { matchChannel } from './modifiers.ts'
+import { listNameEnds } from './name-boundary.ts'
+import { canStartName, findFixedNameEnd, findVerbComplement, MAX_NAME_WORDS } from './recipient.ts'
+import { findIndexInRange, listIndexes, type Utterance, type Word } from './utterance.ts'
+import { isCapitalized, isNameLike, isPersonWord, isPredicateStart } from './word-classes.ts'
+
+const MAX_CANCELLATION_WORDS = 8
+
+/** True when the speaker withdrew the command: "call Mom, no wait, cancel that". */
+export function isCancelled(utterance: Utterance, head: CommandHead): boolean {
+  const { words, lexicon } = utterance
+  // After "to" or "and" it is the purpose of the command: "call the dentist to cancel".
+  const isAddressedToApp = (index: number): boolean => !lexicon.verbConnectors.has(words, index - 1)
+  if (head.features.action === 'message') {
+    return listIndexes(
+      Math.max(head.end, words.length - MAX_CANCELLATION_WORDS),
+      words.length
+    ).some(
+      (index) =>
+        lexicon.messageCancellations.match(words, index)?.end === words.length &&
+        isAddressedToApp(index)
+    )
+  }
+  return listIndexes(head.end + 1, words.length).some((index) => {
+    const cancellation = lexicon.callCancellations.match(words, index)
+    if (!cancellation) return index === words.length - 1 && lexicon.negations.has(words, index)
+    const isInsideName =
+      cancellation.value === 'ambiguous' && isNameLike(utterance, cancellation.end)
+    return !isInsideName && isAddressedToApp(index)
+  })
+}
+
+/**
+ * Applies the first correction of the verb, the recipient or the channel, and returns the words
+ * that the speaker meant. Returns null when there is no such correction.
+ */
+export function applyCommandCorrection(utterance: Utterance, head: CommandHead): Word[] | null {
+  if (!canStartName(utterance, head)) return null
+  return head.features.action === 'message'
+    ? correctMessage(utterance, head)
+    : correctCall(utterance, head)
+}
+
+function correctCall(utterance: Utterance, head: CommandHead): Word[] | null {
+  const { words, lexicon } = utterance
+  const markerStart = findIndexInRange(
+    head.end + 1,
+    words.length,
+    (index) =>
+      lexicon.verbConnectors.has(words, index) ||
+      (lexicon.correctionMarkers.has(words, index) &&
+        index >= (findFixedNameEnd(utterance, head) ?? 0))
+  )
+  const marker = markerStart === null ? null : matchCorrectionMarker(utterance, markerStart)
+  if (!marker) return null
+  const findSuffixEnd = (index: number): number =>
+    matchCallSuffix(utterance, index, head.features).end
+  // "No video" is a label.
+  if (findSuffixEnd(marker.start) > marker.start) return null
+
+  const nameEnd = findIndexInRange(
+    head.end + 1,
+    Math.min(marker.start, head.end + MAX_NAME_WORDS),
+    (index) => findSuffixEnd(index) === marker.start
+  )
+  const restartedWords = restartCommand(
+    utterance,
+    marker,
+    words.slice(head.end, nameEnd ?? marker.start)
+  )
+  if (restartedWords) return restartedWords
+  const correctsModifier =
+    matchChannel(utterance, marker.end, head.features) !== null ||
+    lexicon.labelPhrases.has(words, marker.end) ||
+    (nameEnd !== null && lexicon.bareLabels.has(words, marker.end))
+  if (correctsModifier) return removeWords(words, marker.start, marker.end)
+  // Anything but a new name withdraws the call: "call Mom, no, thanks".
+  const nameStart = skipToName(utterance, marker.end)
+  const hasNewName =
+    isPersonWord(utterance, nameStart) ||
+    findFixedNameEnd(utterance, { ...head, end: nameStart }) !== null
+  return hasNewName ? removeWords(words, head.end, nameStart) : []
+}
+
+function correctMessage(utterance: Utterance, head: CommandHead): Word[] | null {
+  const { words } = utterance
+  const [nameEnd] = listNameEnds(utterance, head)
+  const modifiersEnd = matchMessageModifiers(utterance, nameEnd, head.features).end
+  const marker = matchCorrectionMarker(utterance, modifiersEnd)
+  if (!marker) return null
+
+  if (modifiersEnd > nameEnd) {
+    if (matchChannel(utterance, marker.end, head.features))
+      return removeWords(words, nameEnd, marker.end)
+    // The preposition is kept for "on Viber, no, Telegram".
+    if (isBareAppCorrection(utterance, head, marker))
+      return removeWords(words, nameEnd + 1, marker.end)
+  }
+  const restartedWords = restartCommand(utterance, marker, words.slice(head.end, nameEnd))
+  if (restartedWords)
+    return marker.isStrong || repeatsName(utterance, head, marker) ? restartedWords : null
+
+  const nameStart = skipToName(utterance, marker.end)
+  if (!isReplacementName(utterance, head, marker, nameStart)) return null
+  return [
+    ...words.slice(0, head.end),
+    ...words.slice(nameEnd, modifiersEnd),
+    ...words.slice(nameStart),
+  ]
+}
+
+function isBareAppCorrection(
+  utterance: Utterance,
+  head: CommandHead,
+  marker: CorrectionMarker
+): boolean {
+  const app = utterance.lexicon.apps.match(utterance.words, marker.end)
+  // "No signal here" is a message.
+  return (
+    app !== null &&
+    (marker.isStrong ||
+      app.value.messenger !== 'signal' ||
+      matchBodyLink(utterance, app.end, head.features).isExplicit)
+  )
+}
+
+/** Returns the command after `marker`, with `previousName` in place of a pronoun or a missing name. */
+function restartCommand(
+  utterance: Utterance,
+  marker: CorrectionMarker,
+  previousName: Word[]
+): Word[] | null {
+  const { words, lexicon } = utterance
+  const cancellation = lexicon.callCancellations.match(words, marker.end)
+  const start = cancellation?.value === 'withdrawal' ? cancellation.end : marker.end
+  const head = matchCommandHead(utterance, start)
+  if (!head) return null
+  const pronoun = lexicon.recipientPronouns.match(words, head.end)
+  const omitsName = !cancellation && lexicon.callClosings.skip(words, head.end) === words.length
+  if (pronoun || omitsName) {
+    return [
+      ...words.slice(start, head.end),
+      ...previousName,
+      ...words.slice(pronoun?.end ?? words.length),
+    ]
+  }
+  return canStartName(utterance, head) ? words.slice(start) : null
+}
+
+function repeatsName(utterance: Utterance, head: CommandHead, marker: CorrectionMarker): boolean {
+  const { words } = utterance
+  const secondHead = matchCommandHead(utterance, marker.end)
+  return secondHead !== null && words[secondHead.end]?.key === words[head.end]?.key
+}
+
+/** Tells "tell Anna, sorry, Sarah that I left" from "tell Anna sorry, Sarah is late". */
+function isReplacementName(
+  utterance: Utterance,
+  head: CommandHead,
+  marker: CorrectionMarker,
+  nameStart: number
+): boolean {
+  if (!isPersonWord(utterance, nameStart)) return false
+  const isRole = utterance.lexicon.roles.has(utterance.words, nameStart)
+  if (isCapitalized(utterance, head.end) && !isCapitalized(utterance, nameStart) && !isRole)
+    return false
+  const newHead = { ...head, end: nameStart }
+  const [nameEnd] = listNameEnds(utterance, newHead)
+  const isMarked =
+    matchBodyLink(utterance, nameEnd, head.features).isExplicit ||
+    findVerbComplement(utterance, newHead)?.start === nameEnd
+  return isMarked || (marker.isStrong && !isPredicateStart(utterance, nameEnd))
+}
+
+function skipToName({ words, lexicon }: Utterance, start: number): number {
+  return lexicon.determiners.skip(words, lexicon.recipientPrepositions.skip(words, start))
+}
+
+function removeWords(words: Word[], start: number, end: number): Word[] {
+  return [...words.slice(0, start), ...words.slice(end)]
+}

@@ -1,0 +1,115 @@
+import type { Features, Verb } from './lexicon/types.ts'
+import { matchChannel, matchObject } from './modifiers.ts'
+import type { Match } from './phrase-table.ts'
+import type { Utterance } from './utterance.ts'
+
+/** Everything before the recipient's name: "could you send a text on Viber to my". */
+export interface CommandHead {
+  verb: Verb
+  features: Features
+  hasObject: boolean
+  /** The index at which the name starts. */
+  end: number
+}
+
+/** The implied verb of a command that starts with its object: "video call Mom". */
+const IMPLIED_VERB: Verb = { features: {}, isUsuallyNoun: true }
+
+/** Returns the head of the command at `start`, or null when no command starts there. */
+export function matchCommandHead(utterance: Utterance, start: number): CommandHead | null {
+  const { words, lexicon } = utterance
+  const preambleEnd = skipPreambles(utterance, start)
+  const channel = matchChannel(utterance, preambleEnd, {}) ?? matchAppLaunch(utterance, preambleEnd)
+  const verbStart = channel ? skipPreambles(utterance, channel.end) : preambleEnd
+  let head = matchVerb(utterance, verbStart, channel?.value ?? {})
+  if (!head) return null
+  for (let next = extendHead(utterance, head); next; next = extendHead(utterance, head)) head = next
+
+  const prepositionEnd = lexicon.recipientPrepositions.match(words, head.end)?.end ?? head.end
+  return { ...head, end: lexicon.determiners.skip(words, prepositionEnd) }
+}
+
+function skipPreambles({ words, lexicon }: Utterance, start: number): number {
+  let index = start
+  for (;;) {
+    const preambleEnd = lexicon.preambles.match(words, index)?.end ?? index
+    // A verb can begin with a preamble: "try calling".
+    const verbEnd = lexicon.verbs.match(words, index)?.end ?? index
+    if (preambleEnd <= verbEnd) return index
+    index = preambleEnd
+  }
+}
+
+/** Matches "open WhatsApp" in "open WhatsApp and tell Anna". */
+function matchAppLaunch({ words, lexicon }: Utterance, start: number): Match<Features> | null {
+  const launchVerb = lexicon.appLaunchVerbs.match(words, start)
+  return launchVerb && lexicon.apps.match(words, launchVerb.end)
+}
+
+function matchVerb(utterance: Utterance, start: number, features: Features): CommandHead | null {
+  const { words, lexicon } = utterance
+  const verb = lexicon.verbs.match(words, start)
+  // "The call with Anna" and "my message to Bob" start statements.
+  const object = lexicon.determiners.has(words, start) ? null : matchObject(utterance, start, {})
+  if (object && object.end > (verb?.end ?? start)) {
+    return {
+      verb: IMPLIED_VERB,
+      features: { ...object.value, ...features },
+      hasObject: true,
+      end: object.end,
+    }
+  }
+  return (
+    verb && {
+      verb: verb.value,
+      features: { ...verb.value.features, ...features },
+      hasObject: false,
+      end: verb.end,
+    }
+  )
+}
+
+/** Returns `head` with the next phrase before the name added, or null when there is none. */
+function extendHead(utterance: Utterance, head: CommandHead): CommandHead | null {
+  const { words, lexicon } = utterance
+  const filler = lexicon.fillers.match(words, head.end)
+  if (filler) return { ...head, end: filler.end }
+
+  const modifier =
+    matchChannel(utterance, head.end, head.features) ?? matchLeadingLabel(utterance, head)
+  if (modifier)
+    return { ...head, features: { ...head.features, ...modifier.value }, end: modifier.end }
+
+  const object = head.hasObject ? null : matchObject(utterance, head.end, head.features)
+  if (object)
+    return {
+      ...head,
+      features: { ...head.features, ...object.value },
+      hasObject: true,
+      end: object.end,
+    }
+
+  return matchSecondVerb(utterance, head)
+}
+
+/** A label with no name after it is the name itself, as in "подзвони на роботу". */
+function matchLeadingLabel(
+  { words, lexicon }: Utterance,
+  head: CommandHead
+): Match<Features> | null {
+  const label = lexicon.labelPhrases.match(words, head.end)
+  return label && lexicon.fillers.skip(words, label.end) < words.length ? label : null
+}
+
+/** Matches the verb that takes over in "send a text and tell Anna" or "call, no, text Anna". */
+function matchSecondVerb(utterance: Utterance, head: CommandHead): CommandHead | null {
+  const { words, lexicon } = utterance
+  const markerEnd = lexicon.correctionMarkers.skip(words, head.end)
+  const isRepeated = words[head.end]?.key === words[head.end - 1]?.key
+  if (markerEnd > head.end || isRepeated) return matchVerb(utterance, markerEnd, {})
+
+  const connector = lexicon.verbConnectors.match(words, head.end)
+  const second = connector && matchVerb(utterance, connector.end, {})
+  if (!second?.features.verbClass || head.features.action !== 'message') return null
+  return { ...second, features: { ...head.features, ...second.features } }
+}

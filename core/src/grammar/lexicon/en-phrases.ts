@@ -1,0 +1,209 @@
+import { createPhraseSet, PhraseTable } from '../phrase-table.ts'
+import {
+  ASK,
+  AUDIO_CALL,
+  CALL,
+  FACETIME,
+  FACETIME_AUDIO,
+  LATIN_MESSENGER_NAMES,
+  MAIL,
+  MESSAGE,
+  QUOTE,
+  REMIND,
+  TELL,
+} from './shared.ts'
+import type { CommandPhrases, Features, Verb } from './types.ts'
+
+const PRONOUN = '(him|her|them)'
+const FACETIME_NAME = '(facetime|face time)'
+const LABEL_PREFIX = '(on|at|using|via) [his|her|their|the]'
+const LINE = '(number|phone|line|phone number)'
+const MOBILE = '(mobile|cell|cellphone|cellular|iphone)'
+const HOME = '(home|house|landline)'
+const WORK = '(work|office|business)'
+const CANCEL = '(cancel [that|it|this]|never mind|nevermind|forget (it|that|about it)|scratch that)'
+
+export const ENGLISH_PHRASES: CommandPhrases = {
+  hesitations: new PhraseTable([
+    ['um|umm|ummm|uh|uhh|uhm|erm', true],
+    ['uh (oh|huh)', false],
+  ]),
+  preambles: createPhraseSet(
+    'hey|hi|hello|yo|good (morning|afternoon|evening)|excuse me|sorry|thanks|thank you',
+    'sayso|say so|siri|google|alexa|cortana|bixby|olly|assistant|computer',
+    'ok|okay|alright|all right|right|so|well|yes|yeah|yep|sure|of course|oh|ah|er|hmm|like',
+    'and|also|then|now|next|first|just|actually|anyway|maybe|wait|quick|quickly|real quick',
+    'please|pls|plz|kindly|go [ahead] [and]|hurry [up] and|do me a (favor|favour) [and]',
+    '(can|could|would|will) (you|u|ya) [possibly]|(can|could|may) (i|we)',
+    '(would|do) you mind|(are you|would you be) able to|do you think you (can|could)',
+    '(is it|would it be) possible [for you] to|be so kind as to|if you (could|can|would)',
+    "(i wonder|i was wondering|i'm wondering) if you (could|can|would)|how about|why don't you",
+    "(i|we) [really|just] (want|wanted|need|would like|would love) [you|for you] to|(i'd|we'd) (like|love) [you|for you] to",
+    "(i|we) (have to|got to|gotta|wanna|must|should)|i've (got to|gotta)|(need|want|have) to|gotta|wanna",
+    "(i'm|i am|we're|we are) (going to|gonna|trying to|ready to)|[it's] time to",
+    "let's|let (me|us)|lemme|help me [to]|try [to|and]|(be|make) sure (to|you)"
+  ),
+  fillers: createPhraseSet(
+    'please|pls|plz|for (me|us)|[right] now|right away|straight away|immediately|at once',
+    'real quick|quickly|asap|again|back|one more time|er|ah|hmm'
+  ),
+  callClosings: createPhraseSet(
+    'thanks|thank you|up|instead|then|ok|okay|quick|directly|as soon as possible',
+    "(will|would|can|could) you|if you (can|could|would|don't mind)",
+    'on [the] (speaker|speakerphone|speaker phone)'
+  ),
+  verbs: new PhraseTable<Verb>([
+    ['(call|ring|phone|dial|telephone|buzz) [up]|redial|phonecall', { features: CALL }],
+    [
+      '(try|(would|do) you mind|how about) (calling|ringing|phoning|dialing|dialling)',
+      { features: CALL },
+    ],
+    ['(talk|speak) (to|with)|connect me (to|with)|put me through to', { features: CALL }],
+    ['get (hold|ahold|a hold) of|(get|put) [me] on the (phone|line) (with|to)', { features: CALL }],
+    [`${FACETIME_NAME} [video]|videocall|videochat`, { features: FACETIME }],
+    ['text|txt|message|msg|write|reply|respond', { features: MESSAGE, allowsBodyFirst: true }],
+    ['ping|dm|answer', { features: MESSAGE, isUsuallyNoun: true }],
+    [
+      '(try|start|continue|(would|do) you mind|how about) (texting|messaging)',
+      { features: MESSAGE },
+    ],
+    ...LATIN_MESSENGER_NAMES.map(([pattern, features]): [string, Verb] => [
+      pattern,
+      { features: { ...MESSAGE, ...features }, isUsuallyNoun: true },
+    ]),
+    ['tell|inform|notify|warn|say to|(would|do) you mind telling', { features: TELL }],
+    ['wish', { features: TELL, isUsuallyNoun: true }],
+    ['ask|check with|find out from|(would|do) you mind asking', { features: ASK }],
+    ['remind', { features: REMIND }],
+    ['let', { features: TELL, particle: createPhraseSet('know') }],
+    ['get', { features: CALL, particle: createPhraseSet('on the (phone|line|horn)') }],
+    ['send [out|off|over]|say', { features: MESSAGE, needsObject: true, allowsBodyFirst: true }],
+    [
+      'shoot|drop|leave|compose|draft|type [up|out]|dictate|fire off',
+      { features: MESSAGE, needsObject: true },
+    ],
+    [
+      "give|make|place|start [up]|begin|initiate|open [up]|create|prepare|do|have|launch|set up|put (in|through|me on)|(hop|jump|get) on|i (want|need|would like)|i'd like",
+      { features: {}, needsObject: true },
+    ],
+  ]),
+  verbConnectors: createPhraseSet('and|to'),
+  objectPrefixes: createPhraseSet(
+    'a|an|another|the|this|that|my|new|quick|short|brief|little|following|last|latest'
+  ),
+  objects: new PhraseTable([
+    ['[phone|telephone] call [started|going|placed]|phonecall|ring|buzz', CALL],
+    ['(voice|audio) call', AUDIO_CALL],
+    [
+      `video (call|chat|conference|phone call)|videocall|videochat|${FACETIME_NAME} [video] [call|chat]`,
+      FACETIME,
+    ],
+    [`(${FACETIME_NAME} (audio|voice)|audio [only] ${FACETIME_NAME}) [call]`, FACETIME_AUDIO],
+    ['(text|txt|[text] message|msg|note|reply|response|line|dm) [sent]', MESSAGE],
+    ['(email|e mail) sent', MAIL],
+  ]),
+  appLaunchVerbs: createPhraseSet('open [up]|launch'),
+  appPrepositions: createPhraseSet(
+    'on|in|via|through|thru|over|over on|using|use|with|by|(in|as|with) (a|an)'
+  ),
+  apps: new PhraseTable<Features>([
+    ...LATIN_MESSENGER_NAMES.map(([pattern, features]): [string, Features] => [
+      `(${pattern}) [app|messenger]`,
+      features,
+    ]),
+    ["what's up|whatsup", { messenger: 'whatsapp' }],
+    ['viper|vibe her|fiber', { messenger: 'viber' }],
+    ['messages [app]|i message', { messenger: 'messages' }],
+    [`${FACETIME_NAME} [video]|video [call|chat]`, FACETIME],
+    [`${FACETIME_NAME} (audio|voice)`, FACETIME_AUDIO],
+  ]),
+  channelPhrases: new PhraseTable<Features>([
+    ['(by|via|over|through|as a) text [message]', { messenger: 'messages' }],
+    ['in a (text|[text] message)', MESSAGE],
+  ]),
+  labelPhrases: new PhraseTable<Features>([
+    [`${LABEL_PREFIX} ${LINE}|by phone|[the|this] [phone] number [for|of]`, {}],
+    [
+      `${LABEL_PREFIX} ${MOBILE} [${LINE}]|the ${MOBILE} ${LINE} (for|of)`,
+      { numberLabel: 'mobile' },
+    ],
+    [`${LABEL_PREFIX} ${HOME} [${LINE}]|the ${HOME} ${LINE} (for|of)`, { numberLabel: 'home' }],
+    [
+      `${LABEL_PREFIX} ${WORK} [${LINE}|cell|mobile]|the ${WORK} ${LINE} (for|of)|in (the|his|her) office`,
+      { numberLabel: 'work' },
+    ],
+  ]),
+  bareLabels: new PhraseTable<Features>([
+    [LINE, {}],
+    [`[his|her] ${MOBILE} [${LINE}]`, { numberLabel: 'mobile' }],
+    [`[his|her] ${HOME} [${LINE}]`, { numberLabel: 'home' }],
+    [`[his|her] ${WORK} [${LINE}]`, { numberLabel: 'work' }],
+    [
+      '[with|on|using] [just] (audio|voice) [only]|(without|with no|no) video',
+      { isAudioOnly: true },
+    ],
+  ]),
+  recipientPrepositions: createPhraseSet('to|with|for|over to|out to'),
+  dativePrepositions: createPhraseSet('to'),
+  hasDativeCase: false,
+  determiners: createPhraseSet('my|our|the'),
+  linkers: new PhraseTable<Features>([
+    ['saying|stating|(that|which) (says|reads)|and (say|write)|quote|colon', QUOTE],
+    ['with the (message|text|words)|the following [message|text]', QUOTE],
+    [
+      `(and tell|telling) ${PRONOUN}|(and let|letting) ${PRONOUN} know|(and inform|informing) ${PRONOUN}`,
+      TELL,
+    ],
+    [`(and ask|asking) [${PRONOUN}]`, ASK],
+    [`(and remind|reminding) ${PRONOUN}`, REMIND],
+  ]),
+  sendLinkers: new PhraseTable<Features>([
+    ['to say|it should say', QUOTE],
+    [
+      `[to] (tell|inform) ${PRONOUN}|[to] let ${PRONOUN} know|(and wish|to wish|wishing) ${PRONOUN} [a]`,
+      TELL,
+    ],
+    [`[to] ask ${PRONOUN}`, ASK],
+    [`[to] remind ${PRONOUN}`, REMIND],
+  ]),
+  clauseLinkers: new PhraseTable<Features>([
+    ['say|write', QUOTE],
+    ['[to] ask|(and|to) (see|find out)|and check', ASK],
+  ]),
+  complementizers: new PhraseTable([
+    ['that', true],
+    [
+      "that (is|isn't|was|wasn't|will|won't|would|wouldn't|should|could|can|can't|might|must|does|doesn't|did|didn't|has)",
+      false,
+    ],
+    [
+      'that (sounds|sounded|works|worked|looks|looked|seems|makes|made|sucks|means|depends|helps|helped|reminds|hurts|went|took)',
+      false,
+    ],
+    // A singular count noun cannot stand without its determiner.
+    [
+      'that (guy|girl|man|woman|lady|thing|place|movie|film|song|book|photo|picture|video|joke|idea|restaurant)',
+      false,
+    ],
+  ]),
+  bodyPlaceholders: createPhraseSet('it|this|that'),
+  sendInstructions: createPhraseSet('[and] [please] (send [it|that|this|the message]|do it)|and'),
+  correctionMarkers: new PhraseTable([
+    ['no|nope|sorry|actually|wait|oh|oops|rather|hold on|hang on', 'weak'],
+    ['no one|i (mean|meant) (it|that)', 'exempt'],
+    [
+      'no wait|wait no|no sorry|sorry no|no actually|actually no|i (mean|meant)|or rather|(scratch|make) that|(no|actually) make it|correction|on second (thought|thoughts)',
+      'strong',
+    ],
+  ]),
+  callCancellations: new PhraseTable([
+    [`${CANCEL}|cancel the call|abort|nah|just kidding|[i|i've] changed my mind`, 'withdrawal'],
+    ['(leave|skip) it|(ignore|disregard) that|hang up', 'withdrawal'],
+    ["don't|do not|no need|not (now|yet|really|right now)", 'negation'],
+    ['stop', 'ambiguous'],
+  ]),
+  messageCancellations: createPhraseSet(
+    `(wait [no]|no wait|actually [no]|oh) (${CANCEL}|don't send [it|that|this])`,
+    "no (cancel [that]|scratch that|don't send (it|that))|cancel (the|that|this) (message|text)"
+  ),
+}

@@ -1,0 +1,135 @@
+import type { Action, Messenger, NumberLabel } from '../../command/index.ts'
+import type { PhraseSet, PhraseTable } from '../phrase-table.ts'
+import type { MessageBody } from '../types.ts'
+
+/** What a phrase contributes to a command. A later phrase overrides an earlier one. */
+export interface Features {
+  action?: Action
+  verbClass?: MessageBody['verbClass']
+  introducer?: MessageBody['introducer']
+  messenger?: Messenger
+  numberLabel?: NumberLabel
+  isAudioOnly?: boolean
+}
+
+export interface Verb {
+  features: Features
+  /** True when only an object makes the verb a command: "give ... a call", "send ... a text". */
+  needsObject?: boolean
+  /** The second half of a split verb, required after the name: "let ... know". */
+  particle?: PhraseSet
+  /** True when the body may precede the name: "say hello to Anna". */
+  allowsBodyFirst?: boolean
+  /** True when the word more often starts a statement, as in "WhatsApp keeps crashing". */
+  isUsuallyNoun?: boolean
+}
+
+/** The wording of commands. Patterns are in lower case and have no hyphens. */
+export interface CommandPhrases {
+  /** Sounds with no meaning. A false value exempts a longer phrase: "uh oh". */
+  hesitations: PhraseTable<boolean>
+  /** Everything that may precede the verb. It must hold no negation. */
+  preambles: PhraseSet
+  /** Politeness and urgency around the name. */
+  fillers: PhraseSet
+  /** Ignored after a call, although they would be the body of a message: "thanks". */
+  callClosings: PhraseSet
+  verbs: PhraseTable<Verb>
+  /** Joins two verbs: "send a text and tell Anna". */
+  verbConnectors: PhraseSet
+  /** Articles and adjectives before an object. */
+  objectPrefixes: PhraseSet
+  objects: PhraseTable<Features>
+  /** Precede an app that is named before the verb: "open". */
+  appLaunchVerbs: PhraseSet
+  appPrepositions: PhraseSet
+  apps: PhraseTable<Features>
+  /** Channels that are recognised only as a whole phrase: "by text", "with video". */
+  channelPhrases: PhraseTable<Features>
+  /** Number labels that cannot be part of a name: "on her mobile". */
+  labelPhrases: PhraseTable<Features>
+  /** Number labels that count only after the name, and may be part of it: "work". */
+  bareLabels: PhraseTable<Features>
+  recipientPrepositions: PhraseSet
+  /** Precede a recipient who is named after the body. */
+  dativePrepositions: PhraseSet
+  /** True when a case ending can take the place of such a preposition. */
+  hasDativeCase: boolean
+  determiners: PhraseSet
+  /** Introduce the body after any verb: "saying", "and ask her". */
+  linkers: PhraseTable<Features>
+  /** Introduce the body only after a verb of the `send` class: "to let her know". */
+  sendLinkers: PhraseTable<Features>
+  /** As `sendLinkers`, and only before a question or a clause: "to ask (if)". */
+  clauseLinkers: PhraseTable<Features>
+  /** A false value marks a phrase in which the word belongs to the body: "that was fun". */
+  complementizers: PhraseTable<boolean>
+  /** Stand for a body that was not dictated: "send it to Anna". */
+  bodyPlaceholders: PhraseSet
+  /** Precede an app that is named after the body: "and send it". */
+  sendInstructions: PhraseSet
+  /** A `weak` marker is also common in ordinary speech. An `exempt` phrase only starts like one. */
+  correctionMarkers: PhraseTable<'strong' | 'weak' | 'exempt'>
+  /**
+   * Withdraw a call wherever they stand. A `negation` also applies to a verb after it. An
+   * `ambiguous` word occurs in names too: "One Stop Pharmacy".
+   */
+  callCancellations: PhraseTable<'withdrawal' | 'negation' | 'ambiguous'>
+  /** Withdraw a message when they end the transcript. */
+  messageCancellations: PhraseSet
+}
+
+/** Word classes that tell a name from the words around it. */
+export interface WordClasses {
+  /** Words that never start a recipient: "me", "what", "the truth". */
+  nonRecipients: PhraseSet
+  /** Pronouns that stand for an unnamed recipient: "her". */
+  recipientPronouns: PhraseSet
+  /** Matches a word that is inflected as a recipient. */
+  recipientPattern: RegExp
+  /** Words that need another to form a name: "Mr", "little". */
+  namePrefixes: PhraseSet
+  /** Kinship words and roles. A `title` can precede a name, as in "Aunt Linda". */
+  roles: PhraseTable<'title' | 'standalone'>
+  /** Function words that occur inside names: "Greg from accounting". */
+  nameConnectors: PhraseSet
+  /** Given names that are also common words. */
+  ambiguousNames: PhraseSet
+  surnamePattern: RegExp
+  /** Prepositions and conjunctions. */
+  connectives: PhraseSet
+  /** Start a reported question or request: "if", "when", "to". */
+  clauseMarkers: PhraseSet
+  subjects: PhraseSet
+  /** Start direct speech: subject pronouns and greetings. */
+  sentenceOpeners: PhraseSet
+  questionWords: PhraseSet
+  /** Verbs that precede the subject in a question. */
+  auxiliaries: PhraseSet
+  copulas: PhraseSet
+  /** Finite verbs and adverbs that follow a subject. */
+  predicateOpeners: PhraseSet
+  predicatePattern: RegExp
+  /** Adverbs that stand between a subject and its predicate. */
+  adverbs: PhraseSet
+  /** Start a request to the recipient. */
+  requestMarkers: PhraseSet
+  negations: PhraseSet
+  /** Frequent words of no other class. */
+  commonWords: PhraseSet
+  /** Matches endings that are rare in names. */
+  commonWordPattern: RegExp
+  /** Words of a sentence that is about an app: "saw", "call", "link". */
+  appContextWords: PhraseSet
+  /** Words that a self-correction replaces with another of the same class. */
+  valueWords: PhraseTable<'number' | 'day' | 'month'>
+  numerals: PhraseTable<number>
+  /** "double" in "double five". */
+  digitRepeaters: PhraseTable<number>
+  /** "hundred" in "eight hundred". */
+  numeralMultipliers: PhraseTable<number>
+  /** The spoken names of the symbols in phone numbers and e-mail addresses. */
+  symbolNames: PhraseTable<string>
+}
+
+export type Lexicon = CommandPhrases & WordClasses

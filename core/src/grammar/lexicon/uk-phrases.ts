@@ -1,0 +1,198 @@
+import { createPhraseSet, PhraseTable } from '../phrase-table.ts'
+import {
+  ASK,
+  AUDIO_CALL,
+  CALL,
+  FACETIME,
+  FACETIME_AUDIO,
+  LATIN_MESSENGER_NAMES,
+  MAIL,
+  MESSAGE,
+  QUOTE,
+  REMIND,
+  TELL,
+} from './shared.ts'
+import type { CommandPhrases, Features, Verb } from './types.ts'
+
+// The imperative (singular, plural, "let's") and the infinitive of each conjugation.
+const ITY = '(и|іть|імо|имо|ити|ить)'
+const UVATY = '(уй|уйте|уймо|уємо|увати)'
+const ATY = '(ай|айте|аймо|аємо|ати)'
+
+const WRITE = '(на|від|од)пи(ши|шіть|шімо|шемо|сати|сать)'
+const TELL_VERB = `(скаж(и|іть|імо|емо)|сказати|перекаж(и|іть)|переказати|перед${ATY}|повідом[те|ити]|поперед${ITY}|сповіст${ITY}|сообщи)`
+const ASK_VERB = `((за|с|по)пит${ATY}|(по|с)прос${ITY}|уточн${ITY}|(дізна|поцікав)(йся|йтеся|тися|ся|теся)|[в|у]знай|з'ясуй[те])`
+const REMIND_VERB = `(нагад${ATY}|напомни)`
+const AND = '(і|й|та|и)'
+const PRONOUN = '(йому|їй|їм|його|її|їх|(у|в) (нього|неї|них))'
+const FACETIME_NAME = '(facetime|face time|(фейстайм|фейс тайм|фестайм)[і|у|ом])'
+const LABEL_PREFIX = '(на|по) [його|її|їхній]'
+const LINE = '(номер[у]|телефон[у])'
+const MOBILE = '(мобільн(ий|ому)|мобілку|мобілу|сотовий|стільниковий)'
+const HOME = '(домашн(ій|ьому)|стаціонарний|міський)'
+const WORK = '(робоч(ий|ому)|службовий|рабочий)'
+const CANCEL = '(скасуй[те]|скасувати|відміни|відмініть|відмінити|відміна|отмена|відбій|забудь[те])'
+
+export const UKRAINIAN_PHRASES: CommandPhrases = {
+  hesitations: new PhraseTable([['ее|еее|ееее|ем|емм|еем|ммм', true]]),
+  preambles: createPhraseSet(
+    'привіт|гей|ей|хей|алло|слухай[те]|чуєш|дивись|вибач[те]|дякую|добрий день|доброго ранку',
+    'sayso|сейсо|сей со|siri|сірі|гугл|алекса',
+    'ок|окей|ok|okay|добре|гаразд|ладно|так|да|ну|нумо|ану|е|мм|хм|о|ой|а|і|й|та|то|це|ось|от',
+    'значить|коротше|короче|типу|отже|тепер|зараз|щас|тоді|ще|також|просто|спочатку|може',
+    'швидко|швиденько|терміново|негайно|срочно|давай[те]|ка|но',
+    'будь ласка|будьласка|будь ласочка|будь (добрий|добра|ласкавий|ласкава|другом)|будьте (ласкаві|добрі)|прошу|пожалуйста|пліз',
+    '[чи] [ти|ви] (можеш|можете|зможеш)|[чи] можна|[чи] [ти|ви] [не] (міг би|могла б|могли б) [ти|ви]',
+    '[я] (хочу|мушу|маю|хотів би|хотіла б)|я б (хотів|хотіла)|[мені|нам] [терміново] (треба|потрібно|необхідно|надо|нада)',
+    'спробуй[те]|(допоможи|допоможіть) [мені]|пора'
+  ),
+  fillers: createPhraseSet(
+    'будь ласка|будьласка|будь ласочка|пожалуйста|пліз|[прямо|просто] зараз|негайно|терміново|срочно',
+    'швидко|швиденько|скоріше|ще раз|знову|від мене|для мене|е|мм|ну|ка|но'
+  ),
+  callClosings: createPhraseSet(
+    "дякую|спасибі|добре|окей|щас|краще|давай|якщо можна|(по|на) гучному [зв'язку]|на гучний [зв'язок]"
+  ),
+  verbs: new PhraseTable<Verb>([
+    [
+      `[по|пере|за](дзвон|звон)${ITY}|[за|пере|по]телефон${UVATY}|(дзвякн|звякн|дзенькн)(и|іть|ути)`,
+      { features: CALL },
+    ],
+    [
+      '(набер(и|іть|імо|емо)|набрати|набирай|виклич[те]|викликати|визви) [мені]',
+      { features: CALL },
+    ],
+    [
+      `(з'єдн${ATY}|зв'яж(и|іть)) [мене] (з|із|зі)|(зв'яжись|зв'яжися|зв'язатися|поговорити) (з|із|зі)`,
+      { features: CALL },
+    ],
+    ['фейстайм(ни|ніть|нути)', { features: FACETIME }],
+    [
+      `${WRITE}|пиши|черкн(и|іть)|відпові(дай|ж|сти)|дай відповідь`,
+      { features: MESSAGE, allowsBodyFirst: true },
+    ],
+    ['(есемес|смс)ни', { features: { ...MESSAGE, messenger: 'messages' } }],
+    [TELL_VERB, { features: TELL, allowsBodyFirst: true }],
+    [`(привіт|побаж)${ATY}`, { features: TELL }],
+    [ASK_VERB, { features: ASK }],
+    [REMIND_VERB, { features: REMIND }],
+    ['(дай|дайте|дати) знати', { features: TELL }],
+    ['дай|дайте|дати', { features: TELL, particle: createPhraseSet('знати') }],
+    [
+      '(наді|пере|по|ви|віді)(шли|шліть|слати)|відправ[те|ити|ь]|отправ[ь]|[с|за]кин(ь|ьте|ути)',
+      { features: MESSAGE, needsObject: true, allowsBodyFirst: true },
+    ],
+    [
+      `(зроб|створ|запуст|здійсн)${ITY}|[роз]поч(ни|ніть|ати)|склади|залиш[те|ити]|відкрий|увімкни|організуй`,
+      { features: {}, needsObject: true },
+    ],
+  ]),
+  verbConnectors: createPhraseSet(AND),
+  objectPrefixes: createPhraseSet(
+    'нов(е|ий|ого|у)|коротк(е|ий|ого|у)|так(е|ий|ого|у)|текстове|телефонний|швидкий'
+  ),
+  objects: new PhraseTable<Features>([
+    ['дзвінок|виклик|звонок', CALL],
+    ['аудіо(дзвінок|виклик)|(аудіо|голосовий) (дзвінок|виклик)', AUDIO_CALL],
+    [`відео[ ](дзвінок|виклик|чат|зв'язок|розмову)|${FACETIME_NAME} [дзвінок]`, FACETIME],
+    [`${FACETIME_NAME} (аудіо|audio) [дзвінок]`, FACETIME_AUDIO],
+    ['повідомлення|меседж|сообщення|сообщеніє|текст', MESSAGE],
+    ['(смс|есемес|sms)[ку|ка]|смсповідомлення', { ...MESSAGE, messenger: 'messages' }],
+    ['[електронний|електронного] лист[а]', MAIL],
+  ]),
+  appLaunchVerbs: createPhraseSet('відкрий[те]|зайди (в|у)'),
+  appPrepositions: createPhraseSet('в|у|на|по|через|за допомогою'),
+  apps: new PhraseTable<Features>([
+    ...LATIN_MESSENGER_NAMES,
+    ['(вотс|ватс|уотс|воц|вац|вотц|ватц)[ ]ап[п][і|у|а|е|ом]', { messenger: 'whatsapp' }],
+    ['телеграм[м][і|у|а|е|ом]|тел(е|є)(гу|зі|га|гі)|тг', { messenger: 'telegram' }],
+    ['(вайбер|вібер|вайпер)[і|у|а|е|ом]', { messenger: 'viber' }],
+    ['с(и|і)гнал[і|у|е]', { messenger: 'signal' }],
+    ['смс|есемес|ай[ ]мес[с]едж[і|у]|повідомленнях', { messenger: 'messages' }],
+    ['(імейл|емейл|е мейл|мейл|имейл|джимейл)[і|у]', { messenger: 'mail' }],
+    [`${FACETIME_NAME}|відео|відео[ ](зв'язку|зв'язок|дзвінку)`, FACETIME],
+    [`${FACETIME_NAME} (аудіо|audio)|аудіо ${FACETIME_NAME}`, FACETIME_AUDIO],
+  ]),
+  channelPhrases: new PhraseTable<Features>([
+    [
+      'на [електронну] пошту|[електронною] поштою|по [електронній] пошті|на електронку|(і|е)мейлом',
+      { messenger: 'mail' },
+    ],
+    ['(смс|есемес)кою', { messenger: 'messages' }],
+    ['вайбером', { messenger: 'viber' }],
+    ['телеграмом', { messenger: 'telegram' }],
+    ['(вотс|ватс)апом', { messenger: 'whatsapp' }],
+    ["(з|із) відео|відео(зв'язком|дзвінком)|фейстаймом", FACETIME],
+  ]),
+  labelPhrases: new PhraseTable<Features>([
+    [`${LABEL_PREFIX} ${LINE}|[на] номер [телефону]|за номером`, {}],
+    [`${LABEL_PREFIX} ${MOBILE} [${LINE}]|${MOBILE} ${LINE}`, { numberLabel: 'mobile' }],
+    [`${LABEL_PREFIX} ${HOME} [${LINE}]|${HOME} ${LINE}|додому|домой`, { numberLabel: 'home' }],
+    [
+      `${LABEL_PREFIX} ${WORK} [${LINE}]|${WORK} ${LINE}|на (роботу|роботі)|(в|у|на) офіс`,
+      { numberLabel: 'work' },
+    ],
+  ]),
+  bareLabels: new PhraseTable<Features>([
+    [MOBILE, { numberLabel: 'mobile' }],
+    [HOME, { numberLabel: 'home' }],
+    [`${WORK}|робота`, { numberLabel: 'work' }],
+    ['[тільки|лише] (аудіо|голосом|звук)|без відео', { isAudioOnly: true }],
+  ]),
+  recipientPrepositions: createPhraseSet('до|для|в|у|на|з|із|зі'),
+  dativePrepositions: createPhraseSet('для'),
+  hasDativeCase: true,
+  determiners: createPhraseSet(
+    'мо(їй|єму|го|ю|єї|їм|єю|їх|йому|ій|єй)|наш(ій|ому|ого|у|ої|им|ою)|сво(їй|єму)'
+  ),
+  linkers: new PhraseTable<Features>([
+    ['(з|із) [таким] текстом|зі словами|такого змісту|двокрапка', QUOTE],
+    [`${AND} ${WRITE} [йому|їй|їм]`, MESSAGE],
+    [`${AND} (скаж(и|іть)|сказати|переда(й|йте|ти)|повідом|попередь) [${PRONOUN}]`, TELL],
+    [
+      `${AND} ((за|с)пита(й|йте|ти)|попрос(и|іть|ити)|дізнайся|уточни) [${PRONOUN}]|(з|із) (питанням|запитанням|проханням)`,
+      ASK,
+    ],
+    [`${AND} ${REMIND_VERB} [йому|їй|їм]`, REMIND],
+  ]),
+  sendLinkers: new PhraseTable<Features>([
+    ['(скажи|передай) (йому|їй|їм)', TELL],
+    [`(запитай|спитай|попроси) ${PRONOUN}`, ASK],
+    ['нагадай (йому|їй|їм)', REMIND],
+  ]),
+  clauseLinkers: new PhraseTable<Features>([['запитай|спитай', ASK]]),
+  complementizers: new PhraseTable([
+    ['[про те] (що|шо|што|что)', true],
+    [
+      '(що|шо) [ти|ви] [там|зараз|сьогодні] (робиш|робите|поробляєш|думаєш|скажеш|хочеш|плануєш|будеш|робитимеш)',
+      false,
+    ],
+    [
+      '(що|шо) [тобі|вам|мені] (купити|взяти|привезти|принести|приготувати|робити|подарувати)',
+      false,
+    ],
+    [
+      '(що|шо) ([у тебе|в тебе] (нового|новенького)|сталося|сталось|трапилося|трапилось|там (з|із|по|у тебе|в тебе)|з тобою|по планах|за|ж)',
+      false,
+    ],
+  ]),
+  bodyPlaceholders: createPhraseSet('це'),
+  sendInstructions: createPhraseSet(
+    `[${AND}] (відправ[те]|надішли|надішліть|скинь|пошли) [це|його|повідомлення]`
+  ),
+  correctionMarkers: new PhraseTable([
+    ['ні|нє|ой|стоп|стій|вибач[те]|краще|хоча|[по|за]чекай|тобто', 'weak'],
+    [
+      '(хоча|ой|а|та|стоп) (ні|нє)|ні (стоп|стій|краще|почекай|зачекай|чекай)|вірніше|точніше|[я] (маю|мав|мала) на увазі|тоїсть',
+      'strong',
+    ],
+  ]),
+  callCancellations: new PhraseTable([
+    [`${CANCEL} [це|дзвінок|виклик]|[я] передума(в|ла)|відставити|жартую`, 'withdrawal'],
+    ['не', 'negation'],
+  ]),
+  messageCancellations: createPhraseSet(
+    `([хоча|ой|а] ні|стоп) (${CANCEL} [це]|не (надсилай|відправляй|пиши))`,
+    '(хоча|ой|а) ні не треба|скасуй [це] повідомлення'
+  ),
+}

@@ -1,0 +1,57 @@
+import type { Utterance } from './utterance.ts'
+
+/** True for "Anna", but not for "anna" or "ANNA": text in one case says nothing about names. */
+export function isCapitalized({ words }: Utterance, index: number): boolean {
+  return /^\p{Lu}.*\p{Ll}/u.test(words[index]?.text ?? '')
+}
+
+export function isSurname({ words, lexicon }: Utterance, index: number): boolean {
+  return (
+    lexicon.surnamePattern.test(words[index]?.key ?? '') && !lexicon.commonWords.has(words, index)
+  )
+}
+
+/** True for a finite verb or an adverb, which makes the word before it a subject. */
+export function isPredicateStart({ words, lexicon }: Utterance, index: number): boolean {
+  return (
+    lexicon.predicateOpeners.has(words, index) ||
+    lexicon.predicatePattern.test(words[index]?.key ?? '')
+  )
+}
+
+/** True for a word that is not part of a name even when it is capitalized. */
+export function isFunctionWord({ words, lexicon }: Utterance, index: number): boolean {
+  return [
+    lexicon.nonRecipients,
+    lexicon.sentenceOpeners,
+    lexicon.determiners,
+    lexicon.negations,
+  ].some((table) => table.has(words, index))
+}
+
+/** True for a word that is more probably a name than ordinary vocabulary. */
+export function isNameLike(utterance: Utterance, index: number): boolean {
+  const { words, lexicon } = utterance
+  const word = words[index]
+  if (word?.kind !== 'word' || isFunctionWord(utterance, index)) return false
+  const vocabulary = [
+    lexicon.commonWords,
+    lexicon.predicateOpeners,
+    lexicon.copulas,
+    lexicon.valueWords,
+    lexicon.numerals,
+  ]
+  if (vocabulary.some((table) => table.has(words, index))) return false
+  if (isCapitalized(utterance, index) || isSurname(utterance, index)) return true
+  return !lexicon.commonWordPattern.test(word.key) && !lexicon.predicatePattern.test(word.key)
+}
+
+/** True for a word that can name a person on its own: a name or a role such as "Mom". */
+export function isPersonWord(utterance: Utterance, index: number): boolean {
+  const { words, lexicon } = utterance
+  return (
+    lexicon.roles.has(words, index) ||
+    lexicon.ambiguousNames.has(words, index) ||
+    isNameLike(utterance, index)
+  )
+}
