@@ -22,7 +22,7 @@ export function parseBodyFirstCommand(
   const { features, bodyStart } = matchBodyLink(utterance, head.end, head.features)
   // Without this check "send fifty dollars to Anna" would be a message.
   const opener = lexicon.sentenceOpeners.match(words, bodyStart)
-  if (!placeholder && !opener && features.introducer !== 'quotative') return null
+  if (!placeholder && !opener && !features.introducer) return null
 
   const firstIndex = Math.max(head.end + 1, words.length - MAX_RECIPIENT_WORDS)
   for (const bodyEnd of listIndexes(firstIndex, words.length)) {

@@ -25,8 +25,8 @@ export function matchBodyLink(
     ? matchMessageModifiers(utterance, linker.end, { ...modifiers.value, ...linker.value })
     : { value: modifiers.value, end: linkerStart }
 
-  if (isQuoteStart(utterance, end)) {
-    return { features: { ...features, introducer: 'quotative' }, bodyStart: end, isExplicit: true }
+  if (features.introducer === 'quotation' || isQuoteStart(utterance, end)) {
+    return { features: { ...features, introducer: 'quotation' }, bodyStart: end, isExplicit: true }
   }
   const complementizerEnd = skipComplementizer(utterance, end, features)
   if (complementizerEnd > end) {

@@ -36,6 +36,9 @@ export interface MessageBody {
   correctedText: string
   /** The class of the command verb. `send` covers text, message, e-mail and write. */
   verbClass: 'tell' | 'ask' | 'remind' | 'send'
-  /** What introduced the body: "that" or "що"; a quotative such as "saying" or a colon; or nothing. */
-  introducer: 'complementizer' | 'quotative' | 'none'
+  /**
+   * What introduced the body: a complementizer ("that", "що"), a quotative ("saying"), or a sign of
+   * verbatim quotation (a colon, quotation marks, "з текстом").
+   */
+  introducer: 'complementizer' | 'quotative' | 'quotation' | 'none'
 }

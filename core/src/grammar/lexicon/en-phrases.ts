@@ -8,7 +8,8 @@ import {
   LATIN_MESSENGER_NAMES,
   MAIL,
   MESSAGE,
-  QUOTE,
+  QUOTATION,
+  QUOTATIVE,
   REMIND,
   TELL,
 } from './shared.ts'
@@ -148,8 +149,11 @@ export const ENGLISH_PHRASES: CommandPhrases = {
   hasDativeCase: false,
   determiners: createPhraseSet('my|our|the'),
   linkers: new PhraseTable<Features>([
-    ['saying|stating|(that|which) (says|reads)|and (say|write)|quote|colon', QUOTE],
-    ['with the (message|text|words)|the following [message|text]', QUOTE],
+    ['saying|stating|(that|which) (says|reads)|and (say|write)', QUOTATIVE],
+    [
+      'with the (message|text|words)|the following [message|text]|quote|colon|word for word',
+      QUOTATION,
+    ],
     [
       `(and tell|telling) ${PRONOUN}|(and let|letting) ${PRONOUN} know|(and inform|informing) ${PRONOUN}`,
       TELL,
@@ -158,7 +162,7 @@ export const ENGLISH_PHRASES: CommandPhrases = {
     [`(and remind|reminding) ${PRONOUN}`, REMIND],
   ]),
   sendLinkers: new PhraseTable<Features>([
-    ['to say|it should say', QUOTE],
+    ['to say|it should say', QUOTATIVE],
     [
       `[to] (tell|inform) ${PRONOUN}|[to] let ${PRONOUN} know|(and wish|to wish|wishing) ${PRONOUN} [a]`,
       TELL,
@@ -167,7 +171,7 @@ export const ENGLISH_PHRASES: CommandPhrases = {
     [`[to] remind ${PRONOUN}`, REMIND],
   ]),
   clauseLinkers: new PhraseTable<Features>([
-    ['say|write', QUOTE],
+    ['say|write', QUOTATIVE],
     ['[to] ask|(and|to) (see|find out)|and check', ASK],
   ]),
   complementizers: new PhraseTable([

@@ -9,7 +9,8 @@ export const MAIL: Features = { action: 'message', messenger: 'mail' }
 export const TELL: Features = { action: 'message', verbClass: 'tell' }
 export const ASK: Features = { action: 'message', verbClass: 'ask' }
 export const REMIND: Features = { action: 'message', verbClass: 'remind' }
-export const QUOTE: Features = { introducer: 'quotative' }
+export const QUOTATIVE: Features = { introducer: 'quotative' }
+export const QUOTATION: Features = { introducer: 'quotation' }
 
 /** Recognisers write these in Latin letters in every language. */
 export const LATIN_MESSENGER_NAMES: [string, Features][] = [

@@ -8,7 +8,7 @@ import {
   LATIN_MESSENGER_NAMES,
   MAIL,
   MESSAGE,
-  QUOTE,
+  QUOTATION,
   REMIND,
   TELL,
 } from './shared.ts'
@@ -146,7 +146,7 @@ export const UKRAINIAN_PHRASES: CommandPhrases = {
     'мо(їй|єму|го|ю|єї|їм|єю|їх|йому|ій|єй)|наш(ій|ому|ого|у|ої|им|ою)|сво(їй|єму)'
   ),
   linkers: new PhraseTable<Features>([
-    ['(з|із) [таким] текстом|зі словами|такого змісту|двокрапка', QUOTE],
+    ['(з|із) [таким] текстом|зі словами|такого змісту|двокрапка|дослівно', QUOTATION],
     [`${AND} ${WRITE} [йому|їй|їм]`, MESSAGE],
     [`${AND} (скаж(и|іть)|сказати|переда(й|йте|ти)|повідом|попередь) [${PRONOUN}]`, TELL],
     [
