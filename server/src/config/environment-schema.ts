@@ -5,6 +5,7 @@ import * as v from 'valibot'
 // One second of the app's timeout is reserved for the network and the rate count.
 const MAX_MODEL_TIMEOUT_MS = PARSE_TIMEOUT_MS - 1_000
 const MAX_INT32 = 2 ** 31 - 1
+const DIGITS = /^\d+$/
 const LOG_LEVELS = ['info', 'warn', 'error', 'silent'] as const
 const REASONING_EFFORTS = ['none', 'low', 'medium', 'high', 'omit'] as const
 
@@ -56,11 +57,11 @@ function createUrlSchema(protocols: string[]): v.GenericSchema<string> {
 function createIntegerSchema(min: number, max: number): v.GenericSchema<string, number> {
   return v.pipe(
     v.string(),
-    v.transform(Number),
     v.check(
-      (value) => Number.isInteger(value) && value >= min && value <= max,
+      (text) => DIGITS.test(text) && Number(text) >= min && Number(text) <= max,
       `must be an integer from ${min} to ${max}`
-    )
+    ),
+    v.transform(Number)
   )
 }
 
@@ -86,6 +87,8 @@ function isOrigin(text: string): boolean {
 }
 
 function isProxyRange(text: string): boolean {
+  // proxy-addr would read a hop count such as "1" as the address 0.0.0.1.
+  if (DIGITS.test(text)) return false
   try {
     proxyAddress.compile(text)
     return true

@@ -1,2 +1,2 @@
 export { DatabaseUnavailableError, describeDatabaseError, openDatabase } from './database.ts'
-export { createRateRecordStore, type RateRecordStore } from './rate-record-store.ts'
+export { COUNT_SQL, createRateRecordStore, type RateRecordStore } from './rate-record-store.ts'

@@ -15,7 +15,7 @@ const RETENTION_DAYS = 3
 // Small enough for one DELETE to finish well within the statement timeout.
 const PURGE_BATCH_SIZE = 1_000
 
-const COUNT_SQL = `
+export const COUNT_SQL = `
   INSERT INTO rate_records (install_id, date, count) VALUES ($1, $2, 1)
   ON CONFLICT (date, install_id) DO UPDATE SET count = rate_records.count + 1
   WHERE rate_records.count < $3`

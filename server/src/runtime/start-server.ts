@@ -2,6 +2,7 @@ import type { Logger } from 'pino'
 import type { Config } from '../config/index.ts'
 import { createApp, startHttpServer, type RunningServer } from '../http/index.ts'
 import { builtInRephraser } from '../interpretation/index.ts'
+import { createModelRephraser, warmUpModel } from '../language-model/index.ts'
 import { createRateRecordStore, openDatabase } from '../rate-records/index.ts'
 
 const PURGE_INTERVAL_MS = 60 * 60 * 1_000
@@ -10,9 +11,12 @@ const PURGE_INTERVAL_MS = 60 * 60 * 1_000
 export async function startServer(config: Config, logger: Logger): Promise<RunningServer> {
   const database = openDatabase(config, logger)
   const rateRecords = createRateRecordStore(database, config.installLimitPerDay)
-  const rephraser = builtInRephraser
+  const rephraser = config.model ? createModelRephraser(config.model, logger) : builtInRephraser
   const app = createApp({ config, logger, rateRecords, rephraser })
   const httpServer = await startHttpServer(app, config)
+
+  const warmUpController = new AbortController()
+  if (config.model) void warmUpModel(config.model, logger, warmUpController.signal)
 
   async function purgeRecords(): Promise<void> {
     try {
@@ -28,6 +32,7 @@ export async function startServer(config: Config, logger: Logger): Promise<Runni
   return {
     url: httpServer.url,
     async close() {
+      warmUpController.abort()
       clearInterval(purgeTimer)
       await httpServer.close()
       await database.close()

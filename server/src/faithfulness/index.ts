@@ -1,0 +1,1 @@
+export { isFaithfulRephrasing } from './is-faithful-rephrasing.ts'

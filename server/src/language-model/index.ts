@@ -1,0 +1,1 @@
+export { createModelRephraser, warmUpModel } from './model-rephraser.ts'
