@@ -1,0 +1,72 @@
+import type { Messenger } from '../command/index.ts'
+import type { Person, Target } from '../contacts/index.ts'
+import { supportsTarget } from '../handoff/index.ts'
+import { findDefaultTarget } from './ordering.ts'
+import { findRecipientPerson } from './recipient.ts'
+import { formatTarget } from './targets.ts'
+import type { Confirmation, ConfirmationContext } from './types.ts'
+
+export function selectPerson(
+  confirmation: Confirmation,
+  person: Person,
+  context: ConfirmationContext
+): Confirmation {
+  const target = findDefaultTarget(person, confirmation, context)
+  return {
+    ...confirmation,
+    recipient: { contactId: person.id, displayName: person.displayName, target },
+    usesChatPicker: false,
+    recipientInput: '',
+  }
+}
+
+/** Makes a dictated or typed number or address the recipient. */
+export function selectManualTarget(
+  confirmation: Confirmation,
+  target: Target,
+  context: ConfirmationContext
+): Confirmation {
+  const recipient = { contactId: null, displayName: formatTarget(target, context.region), target }
+  return selectTarget({ ...confirmation, recipient, recipientInput: target.value }, target, context)
+}
+
+/** Also switches a message to a messenger that supports `target`. */
+export function selectTarget(
+  confirmation: Confirmation,
+  target: Target,
+  { defaultMessenger }: ConfirmationContext
+): Confirmation {
+  const { action, channel, recipient } = confirmation
+  const keepsChannel = action !== 'message' || supportsTarget(channel, target)
+  return {
+    ...confirmation,
+    channel: keepsChannel ? channel : findMessengerForTarget(target, defaultMessenger),
+    recipient: recipient && { ...recipient, target },
+    usesChatPicker: false,
+  }
+}
+
+/** Also replaces a target that `channel` does not support. `phone` turns the command into a call. */
+export function selectChannel(
+  confirmation: Confirmation,
+  channel: Messenger | 'phone',
+  context: ConfirmationContext
+): Confirmation {
+  const action = channel === 'phone' ? 'call' : confirmation.action
+  const updated: Confirmation = {
+    ...confirmation,
+    action,
+    channel,
+    isAudioOnly: false,
+    usesChatPicker: false,
+  }
+  const target = confirmation.recipient?.target
+  if (target && supportsTarget(channel, target)) return updated
+  const person = findRecipientPerson(confirmation, context)
+  return person ? selectPerson(updated, person, context) : updated
+}
+
+function findMessengerForTarget(target: Target, defaultMessenger: Messenger): Messenger {
+  if (supportsTarget(defaultMessenger, target)) return defaultMessenger
+  return target.kind === 'email' ? 'mail' : 'messages'
+}

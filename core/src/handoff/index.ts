@@ -1,0 +1,9 @@
+export { parseAddress } from './address.ts'
+export {
+  buildHandoff,
+  buildProbeUrl,
+  HANDOFF_URL_SCHEMES,
+  supportsPlatform,
+  supportsTarget,
+} from './channel-table.ts'
+export type { Address, Handoff } from './types.ts'
