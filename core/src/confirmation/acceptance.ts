@@ -59,7 +59,7 @@ export function evaluateAcceptance(
     spokenText,
     action,
     contactQuery,
-    contactId: recipient.contactId ?? '',
+    contactId: recipient.contactId,
     contactName: recipient.displayName,
     target: target.value,
     channel,

@@ -16,7 +16,10 @@ export function createConfirmation(
 ): Confirmation | null {
   const { transcript, language, serverResponse } = spokenCommand
   const index = context.index ?? buildContactIndex([], context.region)
-  const resolved = resolveCommand({ ...spokenCommand, index, pastChoices: context.history })
+  const pastChoices = context.history.flatMap(({ contactId, contactQuery, target }) =>
+    contactId === null ? [] : [{ contactId, contactQuery, target }]
+  )
+  const resolved = resolveCommand({ ...spokenCommand, index, pastChoices })
   if (!resolved) return null
 
   const { command, match, numberLabel, spokenTarget } = resolved
@@ -63,7 +66,7 @@ export function createRepeatConfirmation(command: CompletedCommand): Confirmatio
     numberLabel: null,
     candidates: [],
     recipient: {
-      contactId: command.contactId || null,
+      contactId: command.contactId,
       displayName: command.contactName,
       target: createTarget(command.target),
     },
@@ -101,4 +104,13 @@ function rematchRecipient(confirmation: Confirmation, context: ConfirmationConte
   const rematched = parse && createConfirmation({ ...parse, transcript: spokenText }, context)
   // `recipientInput` is the only field that the user can edit before there is a recipient.
   return rematched ? { ...rematched, recipientInput } : confirmation
+}
+
+function resolveChannel(
+  { command, callMessenger }: ResolvedCommand,
+  defaultMessenger: Messenger
+): Channel {
+  if (command.action === 'call') return callMessenger ?? 'phone'
+  if (command.action === 'facetime') return callMessenger ?? 'facetime'
+  return MESSENGERS.find((messenger) => messenger === command.channel) ?? defaultMessenger
 }

@@ -10,7 +10,7 @@ import {
   type Messenger,
   type Platform,
 } from '../command/index.ts'
-import type { ContactIndex, PastChoice } from '../contacts/index.ts'
+import type { ContactIndex } from '../contacts/index.ts'
 
 const recipientSchema = v.object({
   /** Null for a dictated or typed number or address. */
@@ -66,12 +66,14 @@ export const confirmationSchema = v.object({
 export type Confirmation = v.InferOutput<typeof confirmationSchema>
 
 /** The fields of a history entry that describe the command. */
-export interface CompletedCommand extends PastChoice {
+export interface CompletedCommand {
   spokenText: string
   action: Action
-  /** Empty for a dictated or typed number or address. */
-  contactId: string
+  contactQuery: string
+  /** Null for a dictated or typed number or address. */
+  contactId: string | null
   contactName: string
+  target: string
   channel: Channel
   isAudioOnly: boolean
   messageText: string | null

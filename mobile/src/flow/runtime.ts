@@ -3,6 +3,9 @@ import type { SystemServices } from '@/ports/system-services'
 import { loadStores } from '@/stores/load-stores'
 import { createAdFlow, type AdFlow } from './ad-flow'
 import { createAllowanceFlow, type AllowanceFlow } from './allowance-flow'
+import { createCommandFlow, type CommandFlow } from './command/command-flow'
+import { createConfirmationFlow, type ConfirmationFlow } from './command/confirmation-flow'
+import { createContactIndexFlow, type ContactIndexFlow } from './contact-index-flow'
 import type { FlowContext } from './flow-context'
 import { createHistoryFlow, type HistoryFlow } from './history-flow'
 import { createPermissionFlow, type PermissionFlow } from './permission-flow'
@@ -12,6 +15,9 @@ export interface Runtime extends FlowContext {
   permissionFlow: PermissionFlow
   allowanceFlow: AllowanceFlow
   adFlow: AdFlow
+  contactIndexFlow: ContactIndexFlow
+  confirmationFlow: ConfirmationFlow
+  commandFlow: CommandFlow
   historyFlow: HistoryFlow
 }
 
@@ -22,12 +28,26 @@ export async function loadRuntime(services: Adapters & SystemServices): Promise<
   await permissionFlow.refreshPermissions()
   const allowanceFlow = createAllowanceFlow(context)
   const adFlow = createAdFlow(context, allowanceFlow)
+  const contactIndexFlow = createContactIndexFlow(context)
+  const confirmationFlow = createConfirmationFlow(context, {
+    adFlow,
+    contactIndexFlow,
+    permissionFlow,
+  })
+  const commandFlow = createCommandFlow(context, {
+    allowanceFlow,
+    confirmationFlow,
+    contactIndexFlow,
+  })
 
   return {
     ...context,
     permissionFlow,
     allowanceFlow,
     adFlow,
+    contactIndexFlow,
+    confirmationFlow,
+    commandFlow,
     historyFlow: createHistoryFlow(context),
   }
 }

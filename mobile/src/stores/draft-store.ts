@@ -1,4 +1,5 @@
 import { LANGUAGES } from '@sayso/core/command'
+import { confirmationSchema } from '@sayso/core/confirmation'
 import * as v from 'valibot'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { RecordFormat, RecordStorage } from './persistence/record-storage'
@@ -14,6 +15,8 @@ const draftSchema = v.object({
   updatedAt: v.pipe(v.string(), v.isoTimestamp()),
   /** A draft is counted as a command when it becomes `confirming`. */
   state: v.picklist(['recording', 'parsed', 'confirming']),
+  /** Set once the transcript has been parsed. Includes the edits made on Confirm. */
+  confirmation: v.optional(confirmationSchema),
 })
 export type Draft = v.InferOutput<typeof draftSchema>
 

@@ -1,6 +1,8 @@
 import type { Adapters } from '@/ports/adapters'
 import type { SystemServices } from '@/ports/system-services'
 import { loadAdFrequencyStore, type AdFrequencyStore } from './ad-frequency-store'
+import { createConfirmationStore, type ConfirmationStore } from './confirmation-store'
+import { createContactIndexStore, type ContactIndexStore } from './contact-index-store'
 import { loadDraftStore, type DraftStore } from './draft-store'
 import { loadEntitlementStore, type EntitlementStore } from './entitlement-store'
 import { loadHistoryStore, type HistoryStore } from './history-store'
@@ -23,6 +25,8 @@ export interface Stores {
   time: TimeStore
   notice: NoticeStore
   permissions: PermissionStore
+  contactIndex: ContactIndexStore
+  confirmation: ConfirmationStore
 }
 
 export async function loadStores(services: Adapters & SystemServices): Promise<Stores> {
@@ -48,5 +52,7 @@ export async function loadStores(services: Adapters & SystemServices): Promise<S
     time: createTimeStore(services.clock, services.appLifecycle),
     notice,
     permissions: createPermissionStore(),
+    contactIndex: createContactIndexStore(),
+    confirmation: createConfirmationStore(),
   }
 }

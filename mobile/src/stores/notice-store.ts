@@ -4,7 +4,8 @@ import type { StorageFailure } from './persistence/record-storage'
 const NOTICE_DURATION_MS = 5_000
 
 /** Each code is a key of the `notices` translations. */
-export type NoticeCode = StorageFailure | 'adUnavailable' | 'adClosedEarly' | 'historyCleared'
+export type NoticeCode =
+  StorageFailure | 'adUnavailable' | 'adClosedEarly' | 'historyCleared' | 'repeatNotFound'
 
 interface NoticeState {
   code: NoticeCode | null

@@ -4,5 +4,6 @@ export const notices = {
     'Couldn’t save. Free up space on your phone, or changes will be lost when Sayso closes.',
   adUnavailable: 'No ad is available right now. Try again later.',
   adClosedEarly: 'Watch the ad to its end to get a command.',
+  repeatNotFound: 'That command is no longer in History.',
   historyCleared: 'History cleared',
 }
