@@ -1,67 +1,81 @@
-import type { Language } from '../command/index.ts'
-import type { ContactCard, ContactMatch, PastChoice, Person, Target } from './types.ts'
+import { getCardName, listCardTargets, unwrapLabel } from './card-fields.ts'
+import { createContactEntry, type ContactEntry } from './contact-entry.ts'
+import { appendValue } from './multimap.ts'
+import { createPersonRegistry } from './person-registry.ts'
+import { insertSearchRecord, type SearchRecord } from './search-records.ts'
+import { splitWords } from './spelling/normalization.ts'
+import type { ContactCard, Person } from './types.ts'
+import { createVocabulary, type Vocabulary } from './vocabulary.ts'
 
+/** Opaque outside this module. */
 export interface ContactIndex {
-  region: string
-  entries: { person: Person; words: string[] }[]
+  vocabulary: Vocabulary
+  entriesByWord: Map<string, ContactEntry[]>
+  relationsByLabel: Map<string, RelationField[]>
+  peopleByCardId: Map<string, Person>
+  /** In alphabetical order. */
+  searchRecords: SearchRecord[]
+}
+
+/** Reads as "`owner`'s `label` is `name`". */
+export interface RelationField {
+  owner: Person
+  label: string
+  name: string
 }
 
 export interface ContactIndexBuilder {
+  /** Takes time in proportion to `cards.length`, so the caller can yield between batches. */
   addCards(cards: readonly ContactCard[]): void
+  /** Takes constant time. Add no cards afterwards. */
   buildIndex(): ContactIndex
 }
 
-export function createContactIndexBuilder(region: string): ContactIndexBuilder {
-  const index: ContactIndex = { region, entries: [] }
-  return {
-    addCards(cards) {
-      for (const person of cards.map(createPerson)) {
-        index.entries.push({ person, words: splitWords(person.displayName) })
-      }
-    },
-    buildIndex: () => index,
-  }
-}
-
+/** `region` is the ISO 3166-1 alpha-2 code that applies to numbers without a country code. */
 export function buildContactIndex(cards: readonly ContactCard[], region: string): ContactIndex {
   const builder = createContactIndexBuilder(region)
   builder.addCards(cards)
   return builder.buildIndex()
 }
 
+/** Builds the same index as `buildContactIndex`, in batches. */
+export function createContactIndexBuilder(region: string): ContactIndexBuilder {
+  const registerPerson = createPersonRegistry(region)
+  const index: ContactIndex = {
+    vocabulary: createVocabulary(),
+    entriesByWord: new Map(),
+    relationsByLabel: new Map(),
+    peopleByCardId: new Map(),
+    searchRecords: [],
+  }
+
+  function addCard(card: ContactCard): void {
+    const name = getCardName(card)
+    const targets = listCardTargets(card)
+    const displayName = name || targets[0]?.value
+    if (!displayName) return
+
+    const nameWords = splitWords(name)
+    const nameKey = [...nameWords].sort().join(' ') || name
+    const person = registerPerson({ id: card.id, displayName, targets }, nameKey)
+    const entry = createContactEntry(card, nameWords, person, index.vocabulary)
+
+    index.peopleByCardId.set(card.id, person)
+    for (const term of new Set([...entry.nameTerms, ...entry.companyTerms])) {
+      appendValue(index.entriesByWord, term.text, entry)
+    }
+    for (const relation of card.relations ?? []) {
+      const label = unwrapLabel(relation.label)
+      const field = { owner: person, label, name: relation.name }
+      appendValue(index.relationsByLabel, splitWords(label).join(' '), field)
+    }
+    insertSearchRecord(index.searchRecords, entry, targets)
+  }
+
+  return { addCards: (cards) => cards.forEach(addCard), buildIndex: () => index }
+}
+
+/** `id` can be the id of any of the person's merged cards. */
 export function getPersonById(index: ContactIndex, id: string): Person | null {
-  return index.entries.find((entry) => entry.person.id === id)?.person ?? null
-}
-
-export function matchContact(
-  index: ContactIndex,
-  query: string,
-  _language: Language,
-  _pastChoices: readonly PastChoice[]
-): ContactMatch {
-  const words = splitWords(query)
-  const candidates = index.entries
-    .filter((entry) => words.length > 0 && words.every((word, i) => entry.words[i] === word))
-    .map(({ person }) => ({ person, relation: null }))
-  return { candidates, isSure: candidates.length === 1, score: Math.min(candidates.length, 1) }
-}
-
-export function searchContacts(index: ContactIndex, text: string, limit: number): Person[] {
-  const prefixes = splitWords(text)
-  return index.entries
-    .filter(({ words }) => prefixes.every((prefix) => words.some((w) => w.startsWith(prefix))))
-    .slice(0, limit)
-    .map((entry) => entry.person)
-}
-
-function splitWords(text: string): string[] {
-  return text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? []
-}
-
-function createPerson({ id, name, phones = [], emails = [] }: ContactCard): Person {
-  const targets: Target[] = [
-    ...phones.map((p): Target => ({ kind: 'phone', value: p.number, label: p.label ?? null })),
-    ...emails.map((e): Target => ({ kind: 'email', value: e.address, label: e.label ?? null })),
-  ]
-  return { id, displayName: name ?? targets[0]?.value ?? '', targets }
+  return index.peopleByCardId.get(id) ?? null
 }

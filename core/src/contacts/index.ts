@@ -2,9 +2,13 @@ export {
   buildContactIndex,
   createContactIndexBuilder,
   getPersonById,
-  matchContact,
-  searchContacts,
   type ContactIndex,
   type ContactIndexBuilder,
 } from './contact-index.ts'
+export { isTradeWord } from './lexicon/trades.ts'
+export { matchContact, NO_MATCH } from './match-contact.ts'
+export { SCORES } from './scores.ts'
+export { searchContacts } from './search-contacts.ts'
+export type { GrammaticalCase } from './spelling/declension.ts'
+export { haveSameWords, splitWords } from './spelling/normalization.ts'
 export type * from './types.ts'

@@ -1,20 +1,72 @@
-import { matchContact } from '../contacts/index.ts'
-import { listCommandParses } from '../grammar/index.ts'
+import type { ParsedCommand, ParseResponse } from '../command/index.ts'
+import { haveSameWords, matchContact, NO_MATCH } from '../contacts/index.ts'
+import { listCommandParses, type CommandParse } from '../grammar/index.ts'
+import { moveNameBoundary } from './move-name-boundary.ts'
+import { inferNameCases } from './name-case.ts'
+import { selectParse, type MatchedParse } from './select-parse.ts'
 import type { ResolutionInput, ResolvedCommand } from './types.ts'
 
-/** Returns null when `transcript` is not a command. */
+/**
+ * Combines the server's response, the on-device grammar and the address book into what Confirm
+ * shows. Returns null when neither the server nor the grammar found a command.
+ */
 export function resolveCommand(input: ResolutionInput): ResolvedCommand | null {
-  const { transcript, language, serverResponse, index, pastChoices } = input
-  const [parse] = listCommandParses(transcript, language)
-  if (!parse) return null
-  const { action, contactQuery, channel, confidence, body, ...details } = parse
-  const exactText = body?.exactText ?? null
+  const { transcript, language, serverResponse } = input
+  const parses = listCommandParses(transcript, language)
+  const [defaultParse, ...alternatives] = parses.map((parse) => matchParse(parse, input))
+  if (!defaultParse) return serverResponse && resolveServerResponse(serverResponse, input)
+
+  const { parse, match } = selectParse(defaultParse, alternatives)
+  const isServerInAgreement = !serverResponse || serverResponse.action === parse.action
   return {
-    ...details,
-    command: serverResponse
-      ? { ...serverResponse, source: 'server' }
-      : { action, contactQuery, channel, messageText: exactText, confidence, source: 'local' },
-    exactText,
-    match: matchContact(index, contactQuery, language, pastChoices),
+    command: createCommand(parse, parses, serverResponse),
+    exactText: parse.body?.exactText ?? null,
+    numberLabel: parse.numberLabel,
+    isAudioOnly: parse.isAudioOnly,
+    callMessenger: parse.callMessenger,
+    spokenTarget: parse.spokenTarget,
+    match: { ...match, isSure: match.isSure && !parse.hasIgnoredWords && isServerInAgreement },
+  }
+}
+
+function matchParse(parse: CommandParse, input: ResolutionInput): MatchedParse {
+  const { contactQuery, language, spokenTarget } = parse
+  if (spokenTarget) return { parse, match: NO_MATCH }
+  const expectedCases = language === 'uk' ? inferNameCases(input.transcript, contactQuery) : []
+  const match = matchContact(input.index, contactQuery, language, input.pastChoices, expectedCases)
+  return { parse, match }
+}
+
+function createCommand(
+  selectedParse: CommandParse,
+  parses: readonly CommandParse[],
+  response: ParseResponse | null
+): ParsedCommand {
+  const serverParse = response && parses.find((parse) => isSameInterpretation(parse, response))
+  const adaptedResponse = serverParse && moveNameBoundary(response, serverParse, selectedParse)
+  if (adaptedResponse) return { ...adaptedResponse, source: 'server' }
+
+  const { action, contactQuery, channel, body, confidence } = selectedParse
+  const messageText = body?.exactText ?? null
+  return { action, contactQuery, channel, messageText, confidence, source: 'local' }
+}
+
+function isSameInterpretation(parse: CommandParse, response: ParseResponse): boolean {
+  return (
+    parse.action === response.action && haveSameWords(parse.contactQuery, response.contactQuery)
+  )
+}
+
+/** A newer server can understand wording that this grammar does not. Nothing here can verify it. */
+function resolveServerResponse(response: ParseResponse, input: ResolutionInput): ResolvedCommand {
+  const match = matchContact(input.index, response.contactQuery, input.language, input.pastChoices)
+  return {
+    command: { ...response, source: 'server' },
+    exactText: null,
+    numberLabel: null,
+    isAudioOnly: false,
+    callMessenger: null,
+    spokenTarget: null,
+    match: { ...match, isSure: false },
   }
 }

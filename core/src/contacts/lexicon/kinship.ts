@@ -1,0 +1,95 @@
+import { parseSynonymTable } from './synonym-table.ts'
+
+// "Жена" is omitted because its dative is also the dative of the name Женя.
+const IMMEDIATE_FAMILY = parseSynonymTable(`
+  mother mom mum mommy mummy momma mama mamma mam ma мама мати матуся мамуся мамочка мамуля матінка ненька
+  father dad daddy papa pa pop pops тато батько татусь татко таточко татусик папа батя
+  wife wifey дружина жінка дружинонька
+  husband hubby чоловік муж
+  sister sis сестра сестричка сестричко сеструня
+  brother bro брат братик братішка
+  son син синок синочок синуля
+  daughter донька дочка доня донечка доця
+`)
+
+const OTHER_RELATIONS = parseSynonymTable(`
+  grandmother grandma granny gran grandmom gramma nana бабуся баба бабця бабуня бабуля бабушка
+  grandfather grandpa granddad grandad gramps grampa дідусь дід дідо дідуньо дедушка
+  aunt auntie aunty тітка тьотя тітонька тетя
+  uncle дядько дядя вуйко
+  cousin кузен
+  cousin кузина
+  nephew племінник небіж
+  niece племінниця небога
+  grandson онук внук
+  granddaughter онука онучка внучка
+  godmother хрещена хресна
+  godfather хрещений хресний
+  stepmother stepmom stepmum мачуха
+  stepfather stepdad вітчим
+  boyfriend хлопець
+  girlfriend дівчина
+  parents folks батьки
+  кум
+  кума
+  теща
+  тесть
+  свекруха
+  свекор
+`)
+
+const HONORIFICS = parseSynonymTable(`
+  doctor dr доктор
+  professor prof професор
+  mister mr
+  missus mrs
+  miss ms
+  reverend rev
+  junior jr
+  senior sr
+  coach
+  pastor
+  sir
+  пан
+  пані
+`)
+
+/** Words that address books use as relation labels, where they differ from the spoken word. */
+const RELATION_LABELS = parseSynonymTable(`
+  spouse wife
+  spouse husband
+  partner boyfriend
+  partner girlfriend
+  partner партнер партнерка
+  parent mother
+  parent father
+  child son
+  child daughter
+  child kid дитина
+  sibling brother
+  sibling sister
+  manager boss supervisor начальник начальниця керівник керівниця шеф бос менеджер
+  assistant secretary асистент асистентка помічник помічниця секретар
+  friend buddy друг подруга
+  colleague coworker колега
+`)
+
+/** Lists the words, in both languages, that mean the same relative or honorific as `word`. */
+export function listKinshipSynonyms(word: string): readonly string[] {
+  return IMMEDIATE_FAMILY.get(word) ?? OTHER_RELATIONS.get(word) ?? HONORIFICS.get(word) ?? []
+}
+
+/** Lists the relation labels that `word` can refer to: "wife" gives "spouse" too. */
+export function listRelationLabels(word: string): string[] {
+  const synonyms = [word, ...listKinshipSynonyms(word)]
+  return [...new Set(synonyms.flatMap((synonym) => RELATION_LABELS.get(synonym) ?? synonym))]
+}
+
+/** True for a word that can precede a name, as in "Dr. Patel", "Aunt Linda" or "friend Sam". */
+export function isTitle(word: string): boolean {
+  return listKinshipSynonyms(word).length > 0 || RELATION_LABELS.has(word)
+}
+
+export function isImmediateFamilyWord(word: string): boolean {
+  return IMMEDIATE_FAMILY.has(word)
+}

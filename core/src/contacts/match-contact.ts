@@ -1,0 +1,79 @@
+import type { Language } from '../command/index.ts'
+import type { ContactIndex } from './contact-index.ts'
+import { matchName } from './match-name.ts'
+import { matchRelation } from './match-relation.ts'
+import { isSameQuery, listChosenCandidates } from './past-choices.ts'
+import { SCORES } from './scores.ts'
+import type { GrammaticalCase } from './spelling/declension.ts'
+import { splitWords } from './spelling/normalization.ts'
+import { analyzeWords, type SpokenWord } from './spoken-word.ts'
+import type { Candidate, ContactMatch, PastChoice, Person } from './types.ts'
+
+export const NO_MATCH: ContactMatch = { candidates: [], isSure: false, score: 0 }
+
+/** In normalized characters. Longer text is not a name, and matches nobody. */
+const MAX_QUERY_LENGTH = 120
+
+/**
+ * Finds the people that the spoken name `query` can mean. `pastChoices` is newest first.
+ * `expectedCases` are the Ukrainian cases that the command's verb takes, most usual first.
+ */
+export function matchContact(
+  index: ContactIndex,
+  query: string,
+  language: Language,
+  pastChoices: readonly PastChoice[],
+  expectedCases: readonly GrammaticalCase[] = []
+): ContactMatch {
+  const queryWords = splitWords(query)
+  if (queryWords.join(' ').length > MAX_QUERY_LENGTH) return NO_MATCH
+
+  const nameQuery = { words: analyzeWords(queryWords, language), language, expectedCases }
+  const nameMatch = matchName(index, nameQuery)
+  const match =
+    nameMatch.score >= SCORES.kinship
+      ? nameMatch
+      : addRelatives(nameMatch, matchRelation(index, nameQuery))
+  return applyPastChoices(index, match, nameQuery.words, pastChoices)
+}
+
+/** Relatives follow cards that have the word in their name, and replace guesses. */
+function addRelatives(nameMatch: ContactMatch, relatives: Candidate[]): ContactMatch {
+  if (relatives.length === 0) return nameMatch
+  const namedCandidates = nameMatch.score > SCORES.relation ? nameMatch.candidates : []
+  return {
+    candidates: deduplicateCandidates([...namedCandidates, ...relatives]),
+    isSure: false,
+    score: Math.max(nameMatch.score, SCORES.relation),
+  }
+}
+
+function applyPastChoices(
+  index: ContactIndex,
+  match: ContactMatch,
+  words: readonly SpokenWord[],
+  pastChoices: readonly PastChoice[]
+): ContactMatch {
+  const hasRelatives = match.candidates.some((candidate) => candidate.relation)
+  if (match.candidates.length < 2 && !hasRelatives) return match
+
+  const choices = listChosenCandidates(index, match.candidates, pastChoices)
+  const choiceForQuery = choices.find(({ contactQuery }) => isSameQuery(contactQuery, words))
+  if (hasRelatives && choiceForQuery) {
+    return { ...match, candidates: [{ person: choiceForQuery.candidate.person, relation: null }] }
+  }
+
+  const orderedChoices = choiceForQuery ? [choiceForQuery, ...choices] : choices
+  const chosenCandidates = orderedChoices.map(({ candidate }) => candidate)
+  return { ...match, candidates: deduplicateCandidates([...chosenCandidates, ...match.candidates]) }
+}
+
+/** Keeps the first candidate of each person. */
+function deduplicateCandidates(candidates: readonly Candidate[]): Candidate[] {
+  const candidatesByPerson = new Map<Person, Candidate>()
+  for (const candidate of candidates) {
+    if (!candidatesByPerson.has(candidate.person))
+      candidatesByPerson.set(candidate.person, candidate)
+  }
+  return [...candidatesByPerson.values()]
+}

@@ -1,0 +1,116 @@
+import { distance } from 'fastest-levenshtein'
+import type { Language } from '../command/index.ts'
+import { canBeAnotherName, getCaseRank } from './case-agreement.ts'
+import type { ContactIndex } from './contact-index.ts'
+import { isImmediateFamilyWord } from './lexicon/kinship.ts'
+import { matchEntries, type EntryMatch } from './match-entries.ts'
+import { listQueryVariants } from './query-variants.ts'
+import { getMinOfferedScore, SCORES } from './scores.ts'
+import type { GrammaticalCase } from './spelling/declension.ts'
+import { analyzeWords, type SpokenWord } from './spoken-word.ts'
+import { ALL_MATCHERS, STRICT_MATCHERS } from './term-matchers.ts'
+import type { ContactMatch } from './types.ts'
+
+export interface NameQuery {
+  words: readonly SpokenWord[]
+  language: Language
+  /** The cases that the verb or preposition takes, most usual first. Empty when unknown. */
+  expectedCases: readonly GrammaticalCase[]
+}
+
+/** Matches `query` against names, nicknames and companies. Relation fields are not consulted. */
+export function matchName(index: ContactIndex, query: NameQuery): ContactMatch {
+  const matches = findMatches(index, query)
+  const offeredMatches = sortMatches(selectOfferedMatches(matches, query), query)
+  const people = new Set(offeredMatches.map((match) => match.entry.person))
+  const [bestMatch] = offeredMatches
+  return {
+    candidates: [...people].map((person) => ({ person, relation: null })),
+    isSure: bestMatch !== undefined && people.size === 1 && isSureMatch(bestMatch, matches, query),
+    score: bestMatch?.score ?? 0,
+  }
+}
+
+/** Runs each looser and slower stage only when it can still change the result. */
+function findMatches(index: ContactIndex, query: NameQuery): EntryMatch[] {
+  const { words, language, expectedCases } = query
+  const strictMatches = matchEntries(index, words, language, STRICT_MATCHERS)
+  const hasSavedName = strictMatches.some(
+    ({ score, cases }) => score >= SCORES.namePart && getCaseRank(cases, expectedCases) === 0
+  )
+  if (hasSavedName) return strictMatches
+
+  const matches = matchEntries(index, words, language, ALL_MATCHERS)
+  if (matches.some(({ score }) => score >= SCORES.homophone)) return matches
+
+  const variantMatches = listQueryVariants(index.vocabulary, words).flatMap((variant) => {
+    const variantWords = analyzeWords(variant.words, language)
+    return selectOfferedMatches(matchEntries(index, variantWords, language, ALL_MATCHERS), query)
+      .filter((match) => match.score > SCORES.similar)
+      .map((match) => ({ ...match, score: Math.min(match.score, variant.maxScore) }))
+  })
+  return [...matches, ...variantMatches]
+}
+
+function selectOfferedMatches(matches: EntryMatch[], query: NameQuery): EntryMatch[] {
+  const agreeingMatches = selectBestCase(matches, query)
+  const bestScore = agreeingMatches.reduce((best, { score }) => Math.max(best, score), 0)
+  const minScore = getMinOfferedScore(bestScore)
+  // Олександр and Oleksandr have the same first name, so neither is the only one who has it.
+  const includesTransliterations = minScore === SCORES.namePart
+  return agreeingMatches.filter(
+    ({ score }) =>
+      score >= minScore || (includesTransliterations && score === SCORES.transliteration)
+  )
+}
+
+/** Lets the verb choose between names that share a form. A guess never wins by its case. */
+function selectBestCase(matches: EntryMatch[], { expectedCases }: NameQuery): EntryMatch[] {
+  const bestRank = matches
+    .filter(({ score }) => score >= SCORES.transliteration)
+    .reduce((best, { cases }) => Math.min(best, getCaseRank(cases, expectedCases)), Infinity)
+  return matches.filter(({ cases }) => getCaseRank(cases, expectedCases) <= bestRank)
+}
+
+function sortMatches(matches: EntryMatch[], { words }: NameQuery): EntryMatch[] {
+  const spokenText = words.map((word) => word.text).join(' ')
+  const getEditDistance = ({ score, terms }: EntryMatch): number =>
+    score >= SCORES.namePart ? 0 : distance(spokenText, terms.map((term) => term.text).join(' '))
+  return matches
+    .map((match) => ({ match, editDistance: getEditDistance(match) }))
+    .sort(
+      (first, second) =>
+        second.match.score - first.match.score ||
+        second.match.coverage - first.match.coverage ||
+        first.editDistance - second.editDistance
+    )
+    .map(({ match }) => match)
+}
+
+function isSureMatch(match: EntryMatch, allMatches: EntryMatch[], query: NameQuery): boolean {
+  if (match.score < SCORES.firstName) return false
+  return !canBeRelativeOfName(match) && !isCaseAmbiguous(match, allMatches, query)
+}
+
+/** A card such as "Anna mom" or "Мама Олега" can belong to the named person's relative. */
+function canBeRelativeOfName({ entry, coverage }: EntryMatch): boolean {
+  return coverage < SCORES.exact && entry.nameTerms.some(({ text }) => isImmediateFamilyWord(text))
+}
+
+function isCaseAmbiguous(
+  match: EntryMatch,
+  allMatches: EntryMatch[],
+  { words, expectedCases }: NameQuery
+): boolean {
+  const caseRank = getCaseRank(match.cases, expectedCases)
+  // "Набери Богдану" is Богдана, but colloquially it is also Богдан.
+  const hasLessUsualAlternative = allMatches.some(({ entry, score, cases }) => {
+    if (entry.person === match.entry.person || score < SCORES.transliteration) return false
+    const otherRank = getCaseRank(cases, expectedCases)
+    return caseRank < otherRank && otherRank < expectedCases.length
+  })
+  return (
+    hasLessUsualAlternative ||
+    words.every((word) => canBeAnotherName(word, caseRank, expectedCases))
+  )
+}
