@@ -1,4 +1,3 @@
-import type { MessageBody } from '@sayso/core/grammar'
 import type { BodyToken } from './tokens.ts'
 
 /** The agreement class of a noun or pronoun. Plurals have no gender in either language. */
@@ -38,11 +37,6 @@ interface DiscourseState {
   subject: NounMention | SubjectMention['referent']
   animateCounts: Record<Gender, number>
   inanimateCounts: Record<Gender, number>
-}
-
-/** "Tell Anna she won" is reported by its wording; "Text Anna she won" may be dictated verbatim. */
-export function hasReportingFrame({ verbClass, introducer }: MessageBody): boolean {
-  return verbClass !== 'send' || introducer === 'complementizer'
 }
 
 /**

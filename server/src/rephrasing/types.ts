@@ -1,6 +1,7 @@
 import type { Language } from '@sayso/core/command'
 import type { MessageBody } from '@sayso/core/grammar'
-import type { Segment } from './segments.ts'
+import type { Gender, Mention, PronounMention } from './coreference.ts'
+import type { BoundaryMatcher, Mood, Segment } from './segments.ts'
 import type { BodyToken } from './tokens.ts'
 
 export interface RephraseInput {
@@ -9,10 +10,29 @@ export interface RephraseInput {
   language: Language
 }
 
-/** The language-specific part of rephrasing. */
-export interface LanguageRephraser {
-  /** True when `tokens` have a third-person pronoun and do not address the recipient directly. */
-  hasCandidatePronoun(tokens: readonly BodyToken[]): boolean
-  /** Returns the segments of `tokens` in direct speech. */
-  convertBody(tokens: readonly BodyToken[], input: RephraseInput): Segment[]
+export interface Recipient {
+  /** Null when the name could be either. */
+  gender: Gender | null
+  /** True for several people, and for the formal Ukrainian "ви". */
+  isPlural: boolean
+}
+
+/** The language-specific steps of rephrasing, in the order in which they run. */
+export interface LanguageRules {
+  /** A body that is only a topic ("remind Dad about the dentist") gets `frame` for `preposition`. */
+  topicFrames: { verbClass: MessageBody['verbClass']; preposition: string; frame: string }[]
+  describeRecipient(input: RephraseInput): Recipient
+  describePronoun(
+    tokens: readonly BodyToken[],
+    index: number
+  ): Pick<PronounMention, 'gender'> | null
+  addressesRecipient(tokens: readonly BodyToken[]): boolean
+  classifyMood(
+    tokens: readonly BodyToken[],
+    index: number,
+    verbClass: MessageBody['verbClass']
+  ): Mood
+  listMentions(tokens: readonly BodyToken[], firstMood: Mood): Mention[]
+  matchBoundary: BoundaryMatcher
+  convertSegment(segment: Segment, recipient: Recipient): BodyToken[]
 }

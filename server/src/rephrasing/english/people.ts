@@ -7,6 +7,7 @@ import {
   tokenizeBody,
   type BodyToken,
 } from '../tokens.ts'
+import type { Recipient, RephraseInput } from '../types.ts'
 import { AUXILIARIES, DETERMINERS, hasVerbClitic, splitClitic } from './function-words.ts'
 import { getCategories, hasTag, isCommonWord } from './lexicon.ts'
 
@@ -30,12 +31,12 @@ const OTHER_ANIMATE_NOUNS = createWordSet(`
 `)
 const LOCATIVE_PREPOSITIONS = createWordSet('at in on near via')
 
-/** Returns the gender that `contactQuery` implies, or null when it could be either. */
-export function getRecipientGender(contactQuery: string): Gender | null {
+export function describeRecipient({ contactQuery }: RephraseInput): Recipient {
   const keys = tokenizeBody(contactQuery).map((token) => token.key)
-  if (keys.some((key) => PLURAL_RECIPIENTS.has(key))) return 'plural'
+  if (keys.some((key) => PLURAL_RECIPIENTS.has(key))) return { gender: 'plural', isPlural: true }
   // In "Anna's husband" the head follows the possessor. In "Anna James" the surname is ignored.
-  return getWordGender(keys[keys.findLastIndex((key) => key.endsWith("'s")) + 1] ?? '')
+  const head = keys[keys.findLastIndex((key) => key.endsWith("'s")) + 1] ?? ''
+  return { gender: getWordGender(head), isPlural: false }
 }
 
 export function getWordGender(key: string): Gender | null {

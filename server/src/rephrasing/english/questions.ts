@@ -18,8 +18,6 @@ export function convertQuestion(tokens: BodyToken[]): BodyToken[] {
   if (opener === 'if' || opener === 'whether') return convertPolarQuestion(tokens)
   const whIndex = PREPOSITIONS.has(opener) ? 1 : 0
   if (WH_WORDS.has(getKey(tokens, whIndex))) return convertWhQuestion(tokens, whIndex)
-  if (opener === 'about') return [...tokenizeBody('what about'), ...tokens.slice(1)]
-  if (opener === 'for') return [...tokenizeBody('can I have'), ...tokens.slice(1)]
   return tokens
 }
 

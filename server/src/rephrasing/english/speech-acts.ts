@@ -160,7 +160,7 @@ function isEmbeddedQuestion(tokens: readonly BodyToken[], index: number): boolea
 function startsQuestion(tokens: readonly BodyToken[], index: number): boolean {
   const key = splitClitic(getKey(tokens, index)).host
   return (
-    /^(?:if|whether|about|for)$/.test(key) ||
+    /^(?:if|whether)$/.test(key) ||
     WH_WORDS.has(key) ||
     (AUXILIARIES.has(key) && (key !== "don't" || getKey(tokens, index + 1) === 'you')) ||
     (PREPOSITIONS.has(key) && WH_WORDS.has(getKey(tokens, index + 1)))

@@ -1,0 +1,110 @@
+import type { Mood } from '../segments.ts'
+import { createWordSet, getKey, replaceWord, type BodyToken } from '../tokens.ts'
+import { getAdjectivePlural } from './adjectives.ts'
+import { readVerbForm, type Clause } from './clauses.ts'
+import { isRequestMarker } from './function-words.ts'
+import { createNounMention } from './noun-mentions.ts'
+import { getPastPlural, getSecondPerson } from './verbs.ts'
+
+/** Verbs whose subject can only be a person, so that a noun beside them is their object. */
+const COGNITION_VERBS = createWordSet(`
+  хоче захоче зможе знає пам'ятає думає планує збирається встигне встигає любить матиме забере купить
+  візьме отримає побачить прочитає закінчить дізнається вирішить знайде принесе привезе
+`)
+/** Verbs whose omitted subject is the recipient, provided that the clause has no other candidate. */
+const ACTIVITY_VERBS = createWordSet(`
+  приїде прийде доїде дійде виїде вийде поїде піде зайде заїде під'їде прилетить їде йде іде приїжджає
+  повернеться повертається звільниться прокинеться добереться приземлиться почувається робить спить
+  подзвонить передзвонить встане сяде виїжджатиме виходитиме їхатиме йтиме робитиме
+`)
+const IMPERSONAL_VERBS = createWordSet(`
+  здається значить хочеться доведеться вдасться вистачить вистачає бракує подобається болить щастить
+  пощастить виходить коштує стосується темніє
+`)
+const PERSON_LOCATIONS = createWordSet('вдома удома дома місці поруч роботі')
+
+/**
+ * Returns the clauses whose subject is the recipient: named by a pronoun, shared with the previous
+ * clause, or omitted in a question or request, as in "коли приїде".
+ */
+export function findRecipientClauses(
+  tokens: readonly BodyToken[],
+  clauses: readonly Clause[],
+  mood: Mood
+): Clause[] {
+  let hasRecipientTopic = mood !== 'statement'
+  let followsRecipientClause = false
+  return clauses.filter((clause) => {
+    const isRecipientClause =
+      clause.subject === 'recipient' ||
+      (hasRecipientTopic && omitsPersonalSubject(tokens, clause, followsRecipientClause))
+    if (isRecipientClause || clause.subject === 'other') hasRecipientTopic = isRecipientClause
+    if (clause.verb || clause.subject !== 'none') followsRecipientClause = isRecipientClause
+    return isRecipientClause
+  })
+}
+
+/** Makes the predicate of each of `clauses` agree with "ти", or with "ви" when `isPlural`. */
+export function convertPredicates(
+  tokens: readonly BodyToken[],
+  clauses: readonly Clause[],
+  isPlural: boolean
+): BodyToken[] {
+  const converted = [...tokens]
+  for (const { start, end, verb } of clauses) {
+    for (const [offset, token] of tokens.slice(start, end).entries()) {
+      const form = verb?.index === start + offset ? verb.form : null
+      let key: string | null = null
+      if (form === 'thirdSingular' || (form === 'thirdPlural' && isPlural))
+        key = getSecondPerson(token.key, isPlural)
+      else if (isPlural && (form === 'pastMasculine' || form === 'pastFeminine'))
+        key = getPastPlural(token.key)
+      else if (isPlural) key = getAdjectivePlural(token.key)
+      if (key) converted[start + offset] = replaceWord(token, key)
+    }
+  }
+  return converted
+}
+
+function omitsPersonalSubject(
+  tokens: readonly BodyToken[],
+  clause: Clause,
+  followsRecipientClause: boolean
+): boolean {
+  const { verb, subject, opener } = clause
+  if (!verb || subject === 'other' || /^(?:як[иае].?|які)$/.test(opener) || isRequestMarker(opener))
+    return false
+  const key = getKey(tokens, verb.index)
+  if (COGNITION_VERBS.has(key)) return true
+  if (IMPERSONAL_VERBS.has(key)) return false
+  if (key === 'буде') return subject === 'none' && hasPersonalComplement(tokens, clause)
+  if (followsRecipientClause && opener === '')
+    return subject === 'none' || !hasNounBeforeVerb(tokens, clause)
+  return (
+    subject === 'none' &&
+    (ACTIVITY_VERBS.has(key) || verb.form.startsWith('past')) &&
+    (key !== 'вийде' || !/^як/.test(opener))
+  )
+}
+
+/** "буде вдома" and "буде їхати" are said of a person; "буде дощ" and "буде зручно" are not. */
+function hasPersonalComplement(tokens: readonly BodyToken[], { start, end }: Clause): boolean {
+  const keys = tokens.slice(start, end).map((token) => token.key)
+  if (keys.some((key) => /^(?:можна|треба|йому|їй|мені|нам|час)$|но$/.test(key))) return false
+  return keys.some(
+    (key, offset) =>
+      PERSON_LOCATIONS.has(key) ||
+      getAdjectivePlural(key) !== null ||
+      readVerbForm(tokens, start + offset) === 'infinitive'
+  )
+}
+
+/** In a coordinated clause a noun before the verb is its subject: "і автобус чекає". */
+function hasNounBeforeVerb(tokens: readonly BodyToken[], { start, verb }: Clause): boolean {
+  return tokens
+    .slice(start, verb?.index)
+    .some(
+      ({ key }, offset) =>
+        /^(?:це|все|усе)$/.test(key) || createNounMention(tokens, start + offset) !== null
+    )
+}

@@ -1,0 +1,105 @@
+import { getKey, isSentenceTerminator, type BodyToken } from '../tokens.ts'
+import type { VerbForm } from './conjugation.ts'
+import {
+  COORDINATORS,
+  isClauseOpener,
+  isPreposition,
+  NOMINATIVE_PRONOUNS,
+} from './function-words.ts'
+import { createNounMention } from './noun-mentions.ts'
+import { lookUpNoun, readNominal } from './nouns.ts'
+import { getVerbForm } from './verbs.ts'
+
+/** A run of tokens between conjunctions or punctuation, with at most one finite verb. */
+export interface Clause {
+  start: number
+  end: number
+  /** The subordinating word that opens it, or an empty string. */
+  opener: string
+  /** The finite verb, or else the first infinitive. */
+  verb: { index: number; form: VerbForm } | null
+  /** `possible` marks a noun that could be either the subject or the object. */
+  subject: 'recipient' | 'other' | 'possible' | 'none'
+}
+
+/** Splits `tokens` into clauses, which cover all of them. */
+export function splitClauses(tokens: readonly BodyToken[]): Clause[] {
+  let clause = createClause(0)
+  const clauses = [clause]
+  let hasContent = false
+  for (const [index, token] of tokens.entries()) {
+    const form = readVerbForm(tokens, index)
+    const subject = form ? 'none' : readSubject(tokens, index)
+    const isConnector = isClauseConnector(tokens, index)
+    const hasFiniteVerb = clause.verb !== null && clause.verb.form !== 'infinitive'
+    // Unpunctuated speech starts a clause with only a new subject pronoun or a second finite verb.
+    const startsClause = isConnector
+      ? hasContent
+      : (hasFiniteVerb && form !== null && form !== 'infinitive') ||
+        (NOMINATIVE_PRONOUNS.has(token.key) && hasOwnSubject(clause, token))
+    if (startsClause) {
+      clause = createClause(index)
+      clauses.push(clause)
+      hasContent = false
+    }
+    clause.end = index + 1
+    hasContent ||= !isConnector
+    if (isConnector && isClauseOpener(token.key)) clause.opener = token.key
+    if (form && (!clause.verb || form !== 'infinitive')) clause.verb = { index, form }
+    if (form === 'firstPerson') clause.subject = 'other'
+    else if (
+      subject !== 'none' &&
+      (subject === 'recipient' || /^(?:none|possible)$/.test(clause.subject))
+    )
+      clause.subject = subject
+  }
+  return clauses
+}
+
+/** Returns the verb form of the token at `index`, unless its context shows that it is no verb. */
+export function readVerbForm(tokens: readonly BodyToken[], index: number): VerbForm | null {
+  const key = getKey(tokens, index)
+  if (isPreposition(getKey(tokens, index - 1)) || getKey(tokens, index + 1) === 'ласка') return null
+  const form = getVerbForm(key)
+  if (form === null || lookUpNoun(key).length > 0) return null
+  // Before a finite verb "може" means "perhaps".
+  const nextForm = key === 'може' ? getVerbForm(getKey(tokens, index + 1)) : null
+  return nextForm && nextForm !== 'infinitive' ? null : form
+}
+
+function createClause(start: number): Clause {
+  return { start, end: start, opener: '', verb: null, subject: 'none' }
+}
+
+function isClauseConnector(tokens: readonly BodyToken[], index: number): boolean {
+  const key = getKey(tokens, index)
+  // The commas around a parenthetical word separate no clauses.
+  if (key === ',') {
+    return ![-1, 1].some((offset) =>
+      /^(?:будь|ласка|мабуть|напевно|звісно)$/.test(getKey(tokens, index + offset))
+    )
+  }
+  return COORDINATORS.has(key) || isClauseOpener(key) || isSentenceTerminator(key)
+}
+
+/** A third-person pronoun can follow its verb ("чи зможе вона"); "я" after a verb starts a clause. */
+function hasOwnSubject(clause: Clause, pronoun: BodyToken): boolean {
+  if (clause.subject === 'recipient' || clause.subject === 'other') return true
+  return clause.verb !== null && !/^(?:він|вон.|хтось)$/.test(pronoun.key)
+}
+
+function readSubject(tokens: readonly BodyToken[], index: number): Clause['subject'] {
+  const key = getKey(tokens, index)
+  if (NOMINATIVE_PRONOUNS.has(key)) return tokens[index]?.isRecipient ? 'recipient' : 'other'
+  if (key === 'хто') return 'other'
+  if (/^(?:все|усе|це|щось|всі|усі)$/.test(key)) return 'possible'
+  const noun = /^(?:його|її|йому|їй|нею|ним)$/.test(key) ? null : createNounMention(tokens, index)
+  if (noun?.isSubject) return 'other'
+  const canBeNominative = readNominal(tokens, index).some(
+    (reading) => reading.case === 'nominative'
+  )
+  const isGoverned = isPreposition(getKey(tokens, index - 1))
+  return canBeNominative && !isGoverned && (noun ? !noun.isAnimate : /[оея]$/.test(key))
+    ? 'possible'
+    : 'none'
+}

@@ -1,0 +1,107 @@
+import { getKey, replaceWord, tokenizeBody, type BodyToken } from '../tokens.ts'
+import type { Recipient } from '../types.ts'
+import { readVerbForm, type Clause } from './clauses.ts'
+import type { VerbForm } from './conjugation.ts'
+import {
+  isRequestMarker,
+  JUSSIVE_MARKERS,
+  NOMINATIVE_PRONOUNS,
+  PURPOSE_MARKERS,
+} from './function-words.ts'
+
+import { analyzeVerb, getImperative } from './verbs.ts'
+
+/** Intransitive verbs: a noun beside one of them is its subject, as in "щоб звіт був готовий". */
+const INTRANSITIVE_VERB =
+  /^(?:бу[влд]|працю|сто[яї]|леж|прийш|прийд|приїх|приїд|пройш|пройд)|с[яь]$/
+
+/**
+ * Returns the clauses of a request that become imperatives: the first, and those coordinated with
+ * it. There are none when the first clause has a subject other than the recipient.
+ */
+export function findImperativeClauses(
+  tokens: readonly BodyToken[],
+  clauses: readonly Clause[],
+  recipient: Recipient
+): Clause[] {
+  const forms = listRequestForms(getKey(tokens, 0), recipient)
+  const imperativeClauses: Clause[] = []
+  let isAmbiguous = false
+  for (const clause of clauses) {
+    const hasRequestForm = clause.verb !== null && forms.includes(clause.verb.form)
+    const isSubordinate =
+      clause.opener !== '' && !(clause.start === 0 && isRequestMarker(clause.opener))
+    // A comma closes a subordinate clause, so the request resumes after it.
+    if (getKey(tokens, clause.start) === ',' && getKey(tokens, clause.start + 1) === 'і')
+      isAmbiguous = false
+    if (isSubordinate || hasOtherSubject(tokens, clause)) {
+      if (imperativeClauses.length === 0 && !isSubordinate) break
+      // In "яку взяв і не віддав" the last verb may belong to either clause.
+      isAmbiguous ||= hasRequestForm || !isSubordinate
+    } else if (hasRequestForm && !isAmbiguous) {
+      imperativeClauses.push(clause)
+      // In "перестати пити і курити" the last infinitive may depend on the first.
+      isAmbiguous = clause.verb?.form === 'infinitive' && countInfinitives(tokens, clause) > 1
+    }
+  }
+  return imperativeClauses
+}
+
+/**
+ * Converts a request to the imperative: "щоб він купив молока" becomes "купи молока". Returns null
+ * when `clauses` is empty or one of their verbs has no known imperative.
+ */
+export function convertRequest(
+  tokens: readonly BodyToken[],
+  clauses: readonly Clause[],
+  isPlural: boolean
+): BodyToken[] | null {
+  const converted: (BodyToken | null)[] = [...tokens]
+  for (const { start, end, verb } of clauses) {
+    for (const [offset, token] of tokens.slice(start, end).entries()) {
+      if (token.isRecipient && NOMINATIVE_PRONOUNS.has(token.key)) converted[start + offset] = null
+      if (verb?.index !== start + offset) continue
+      const analysis = analyzeVerb(token.key)
+      const imperative =
+        analysis && getImperative(analysis, isPlural || verb.form.endsWith('Plural'))
+      if (!imperative) return null
+      converted[verb.index] = replaceWord(token, imperative)
+    }
+  }
+  if (clauses.length === 0) return null
+  const markerLength = isRequestMarker(getKey(tokens, 0)) ? 1 : 0
+  return converted
+    .slice(getKey(tokens, markerLength) === ',' ? markerLength + 1 : markerLength)
+    .filter((token) => token !== null)
+}
+
+/** Makes a sentence of a request that has no imperative. One with "хай" is a sentence already. */
+export function addRequestFrame(tokens: BodyToken[]): BodyToken[] {
+  const opener = getKey(tokens, 0)
+  if (JUSSIVE_MARKERS.has(opener)) return tokens
+  return [...tokenizeBody(PURPOSE_MARKERS.has(opener) ? 'прошу,' : 'прошу'), ...tokens]
+}
+
+function listRequestForms(opener: string, { gender, isPlural }: Recipient): VerbForm[] {
+  if (JUSSIVE_MARKERS.has(opener)) return [gender === 'plural' ? 'thirdPlural' : 'thirdSingular']
+  if (!PURPOSE_MARKERS.has(opener)) return ['infinitive']
+  const forms: VerbForm[] = isPlural ? ['pastPlural'] : []
+  if (gender === null || gender === 'masculine') forms.push('pastMasculine')
+  if (gender === null || gender === 'feminine') forms.push('pastFeminine')
+  return forms
+}
+
+function hasOtherSubject(tokens: readonly BodyToken[], { subject, verb }: Clause): boolean {
+  const key = verb ? getKey(tokens, verb.index) : ''
+  return (
+    subject === 'other' ||
+    key.endsWith('щастить') ||
+    (subject === 'possible' && INTRANSITIVE_VERB.test(key))
+  )
+}
+
+function countInfinitives(tokens: readonly BodyToken[], { start, end }: Clause): number {
+  return tokens
+    .slice(start, end)
+    .filter((_token, offset) => readVerbForm(tokens, start + offset) === 'infinitive').length
+}
