@@ -1,54 +1,33 @@
-import { matchCorrectionMarker, type CorrectionMarker } from './correction-marker.ts'
-import {
-  findIndexInRange,
-  hasPauseBefore,
-  isSentenceStart,
-  listIndexes,
-  type Utterance,
-  type Word,
-} from './utterance.ts'
-import { isCapitalized, isNameLike, isPredicateStart } from './word-classes.ts'
+import { matchCorrectionMarker } from './correction-marker.ts'
+import { findCorrection, type Correction } from './correction-rules.ts'
+import type { Utterance, Word } from './utterance.ts'
 
-/** Replaces the words [`start`, `end`) with `replacement`. */
-interface Correction {
-  start: number
-  end: number
-  replacement: Word[]
-}
+/** How many words the rules see on each side of a marker. A fixed count keeps the time linear. */
+const CONTEXT_WORD_COUNT = 12
 
-const MAX_PHRASE_WORDS = 4
-const MAX_UNIT_WORDS = 2
-const NEGATION_SCOPE_WORDS = 6
-
-/**
- * Returns the words of `body` with self-corrections applied. A marker counts only between two
- * parallel phrases, so "I said no, really" is unchanged.
- */
+/** Returns the words of `body` with its self-corrections applied. */
 export function applyBodyCorrections(body: Utterance): Word[] {
   const output: Word[] = []
   let index = 0
   while (index < body.words.length) {
     const marker = matchCorrectionMarker(body, index)
-    if (!marker) {
-      output.push(...body.words.slice(index, ++index))
+    if (!marker || marker.isInterjection) {
+      const end = marker?.end ?? index + 1
+      output.push(...body.words.slice(index, end))
+      index = end
       continue
     }
-    // A window of fixed size keeps the time linear, and lets a correction be corrected again.
-    const before = output.splice(-(MAX_PHRASE_WORDS + NEGATION_SCOPE_WORDS))
-    const window = {
-      ...body,
-      words: [...before, ...body.words.slice(index, marker.end + 3 * MAX_PHRASE_WORDS)],
-    }
-    const offset = index - before.length
-    const windowMarker = { ...marker, start: before.length, end: marker.end - offset }
-    const correction =
-      findValueCorrection(window, windowMarker) ?? findPhraseCorrection(window, windowMarker)
-    output.push(
-      ...(correction
-        ? applyCorrection(window.words, correction)
-        : window.words.slice(0, windowMarker.end))
+    // The left context comes from `output`, so that a correction can be corrected again.
+    const leftWords = output.splice(-CONTEXT_WORD_COUNT)
+    const words = [...leftWords, ...body.words.slice(index, marker.end + CONTEXT_WORD_COUNT)]
+    const offset = index - leftWords.length
+    const markerEnd = marker.end - offset
+    const correction = findCorrection(
+      { ...body, words },
+      { ...marker, start: leftWords.length, end: markerEnd }
     )
-    index = offset + (correction ?? windowMarker).end
+    output.push(...(correction ? applyCorrection(words, correction) : words.slice(0, markerEnd)))
+    index = offset + (correction?.end ?? markerEnd)
   }
   return output
 }
@@ -60,108 +39,4 @@ function applyCorrection(words: Word[], { start, replacement }: Correction): Wor
     ...words.slice(0, start),
     ...replacement.map((word, index) => (index === 0 ? { ...word, separator } : word)),
   ]
-}
-
-/** Handles "at six, no, at seven" and "in ten minutes, I mean fifteen". */
-function findValueCorrection(body: Utterance, marker: CorrectionMarker): Correction | null {
-  const { words, lexicon } = body
-  const newStart = findIndexInRange(
-    marker.end,
-    marker.end + MAX_PHRASE_WORDS,
-    (index) => getValueClass(body, index) !== null
-  )
-  if (newStart === null) return null
-  const isSameClass = (index: number): boolean =>
-    getValueClass(body, index) === getValueClass(body, newStart)
-  const newEnd =
-    findIndexInRange(newStart, words.length, (index) => !isSameClass(index)) ?? words.length
-
-  const oldEnd = listIndexes(marker.start - MAX_UNIT_WORDS, marker.start + 1)
-    .reverse()
-    .find((end) => isSameClass(end - 1))
-  if (oldEnd === undefined) return null
-  let oldStart = oldEnd - 1
-  while (isSameClass(oldStart - 1) && !hasPauseBefore(body, oldStart)) oldStart--
-
-  const leadWords = words.slice(marker.end, newStart)
-  const unitWords = words.slice(oldEnd, marker.start)
-  const isLeadRepeated = hasWordsAt(words, oldStart - leadWords.length, leadWords)
-  const addsPreposition =
-    leadWords.length === 1 &&
-    lexicon.connectives.has(words, marker.end) &&
-    getValueClass(body, newStart) === 'day'
-  if (!isLeadRepeated && !addsPreposition) return null
-  const isUnitRepeated = hasWordsAt(words, newEnd, unitWords)
-  if (!isUnitRepeated && !isPhraseEnd(body, newEnd)) return null
-
-  const end = isUnitRepeated ? newEnd + unitWords.length : newEnd
-  const isName = getValueClass(body, newStart) === 'name'
-  if (isName && !(marker.isStrong && isUnitRepeated)) return null
-  if ((isName || !marker.isStrong) && isOrdinarySpeech(body, marker, oldStart, end)) return null
-  const replacesPreposition = !isLeadRepeated && lexicon.connectives.has(words, oldStart - 1)
-  return {
-    start: replacesPreposition ? oldStart - 1 : oldStart,
-    end,
-    replacement: [...words.slice(isLeadRepeated ? newStart : marker.end, newEnd), ...unitWords],
-  }
-}
-
-/** Handles a phrase that restarts with the same word: "at the cafe, no wait, at the park". */
-function findPhraseCorrection(body: Utterance, marker: CorrectionMarker): Correction | null {
-  const { words, lexicon } = body
-  const firstWord = words[marker.end]
-  if (!marker.isStrong || !firstWord) return null
-  const start = listIndexes(marker.start - MAX_PHRASE_WORDS, marker.start - 1)
-    .reverse()
-    .find((index) => words[index]?.key === firstWord.key)
-  if (start === undefined) return null
-
-  const isClause = listIndexes(start, marker.start).some(
-    (index) =>
-      lexicon.subjects.has(words, index) ||
-      isPredicateStart(body, index) ||
-      (index > start && hasPauseBefore(body, index))
-  )
-  const maxEnd = marker.end + (marker.start - start) + 1
-  const isParallel =
-    words[start + 1]?.key === words[marker.end + 1]?.key ||
-    listIndexes(marker.end + 2, maxEnd + 1).some((index) => isPhraseEnd(body, index))
-  return isParallel && !isClause ? { start, end: marker.end + 1, replacement: [firstWord] } : null
-}
-
-/** True for "I can't do Monday, sorry, Tuesday", "at six, no one came" and "today no, tomorrow". */
-function isOrdinarySpeech(
-  body: Utterance,
-  marker: CorrectionMarker,
-  oldStart: number,
-  end: number
-): boolean {
-  const { words, lexicon } = body
-  const isNegated = listIndexes(oldStart - NEGATION_SCOPE_WORDS, marker.start).some((index) =>
-    lexicon.negations.has(words, index)
-  )
-  const startsClause =
-    !isPhraseEnd(body, end) && (isPredicateStart(body, end) || lexicon.subjects.has(words, end))
-  const endsClause =
-    isSentenceStart(body, marker.end) ||
-    (hasPauseBefore(body, marker.end) && !hasPauseBefore(body, marker.start))
-  return isNegated || startsClause || endsClause
-}
-
-function getValueClass(body: Utterance, index: number): string | null {
-  const { words, lexicon } = body
-  const word = words[index]
-  if (!word) return null
-  if (word.kind === 'number' || /^\p{Sc}/u.test(word.key) || lexicon.numerals.has(words, index))
-    return 'number'
-  const valueClass = lexicon.valueWords.match(words, index)?.value
-  return valueClass ?? (isCapitalized(body, index) && isNameLike(body, index) ? 'name' : null)
-}
-
-function isPhraseEnd(body: Utterance, index: number): boolean {
-  return index === body.words.length || hasPauseBefore(body, index)
-}
-
-function hasWordsAt(words: Word[], start: number, expectedWords: Word[]): boolean {
-  return expectedWords.every((word, offset) => words[start + offset]?.key === word.key)
 }

@@ -1,14 +1,17 @@
 import { matchBodyLink } from './body-link.ts'
-import type { CommandHead } from './command-head.ts'
+import { matchCommandHead, type CommandHead } from './command-head.ts'
+import { QUOTATION } from './lexicon/shared.ts'
 import { buildMessageBody } from './message-body.ts'
 import { assembleMessageParse } from './message-command.ts'
 import { MAX_NAME_WORDS } from './recipient.ts'
 import type { CommandParse } from './types.ts'
-import { findIndexInRange, listIndexes, type Utterance } from './utterance.ts'
+import { findIndexInRange, hasPauseBefore, listIndexes, type Utterance } from './utterance.ts'
 import { isPersonWord } from './word-classes.ts'
 
 /** The name, a preposition and determiner before it, and an app or "please" after it. */
 const MAX_RECIPIENT_WORDS = MAX_NAME_WORDS + 4
+/** A single word before a command is more often a form of address than a body. */
+const MIN_BODY_WORDS = 2
 
 /** Parses a message that names its recipient last: "say hi to Anna", "передай привіт мамі". */
 export function parseBodyFirstCommand(
@@ -28,7 +31,7 @@ export function parseBodyFirstCommand(
   for (const bodyEnd of listIndexes(firstIndex, words.length)) {
     const preposition = lexicon.dativePrepositions.match(words, bodyEnd)
     const followsGreeting = bodyEnd === opener?.end && !lexicon.subjects.has(words, bodyStart)
-    if (!preposition && !(lexicon.hasDativeCase && followsGreeting)) continue
+    if (!preposition && !(lexicon.dativePattern && followsGreeting)) continue
     const start = lexicon.determiners.skip(words, preposition?.end ?? bodyEnd)
     const end =
       findIndexInRange(start, words.length, (index) => !isPersonWord(utterance, index)) ??
@@ -45,6 +48,21 @@ export function parseBodyFirstCommand(
       { ...features, ...suffix.features },
       body
     )
+  }
+  return null
+}
+
+/** Parses a command that follows its body: "I'm running late, send that to Anna". */
+export function parseTrailingCommand(utterance: Utterance): CommandParse | null {
+  const wordCount = utterance.words.length
+  for (const start of listIndexes(
+    Math.max(MIN_BODY_WORDS, wordCount - MAX_RECIPIENT_WORDS),
+    wordCount
+  )) {
+    const head = hasPauseBefore(utterance, start) ? matchCommandHead(utterance, start) : null
+    const parse = head && parseBodyFirstCommand(utterance, head)
+    if (parse && !parse.body)
+      return { ...parse, body: buildMessageBody(utterance, 0, start, QUOTATION) }
   }
   return null
 }

@@ -1,8 +1,8 @@
 import type { Features } from './lexicon/types.ts'
 import { matchChannel, matchObject } from './modifiers.ts'
-import type { Match } from './phrase-table.ts'
+import { hasAnyPhrase, type Match } from './phrase-table.ts'
 import { hasPauseBefore, isSentenceStart, type Utterance } from './utterance.ts'
-import { isPredicateStart } from './word-classes.ts'
+import { isPossessive, isPredicateStart } from './word-classes.ts'
 
 /** The words between a name and the body: "on Viber and tell her that". */
 export interface BodyLink {
@@ -54,7 +54,9 @@ export function matchMessageModifiers(
   while (!features.introducer && !isQuoteStart(utterance, end)) {
     const index = lexicon.fillers.skip(words, end)
     const modifier =
-      matchChannel(utterance, index, features) ?? matchAmbiguousModifier(utterance, index, features)
+      matchChannel(utterance, index, features) ??
+      matchLabelAfterName(utterance, index, features) ??
+      matchObjectAfterName(utterance, index, features)
     if (!modifier) break
     features = { ...features, ...modifier.value }
     end = modifier.end
@@ -62,36 +64,44 @@ export function matchMessageModifiers(
   return { value: features, end }
 }
 
-/** Matches a label or an object, unless it starts the body: "(text Anna) at work until six". */
-function matchAmbiguousModifier(
+/** Matches a number label, unless it starts the body: "(text Anna) at work until six". */
+function matchLabelAfterName(
   utterance: Utterance,
   start: number,
   features: Features
 ): Match<Features> | null {
   const { words, lexicon } = utterance
+  if (isPossessive(utterance, start - 1)) return lexicon.bareLabels.match(words, start)
   const label = lexicon.labelPhrases.match(words, start)
-  if (label) return isIntroducerStart(utterance, label.end, features) ? label : null
+  if (!label) return null
+  return lexicon.unambiguousLabels.has(words, start) ||
+    isIntroducerStart(utterance, label.end, features)
+    ? label
+    : null
+}
 
-  const object =
-    lexicon.determiners.has(words, start) || lexicon.complementizers.has(words, start)
-      ? null
-      : matchObject(utterance, start, features)
+/** Matches an object, unless it starts the body: "(text Anna) reply when you can". */
+function matchObjectAfterName(
+  utterance: Utterance,
+  start: number,
+  features: Features
+): Match<Features> | null {
+  const { words, lexicon } = utterance
+  if (features.verbClass) return null
+  const isNoun = lexicon.indefiniteArticles
+    ? lexicon.indefiniteArticles.has(words, start) || isPossessive(utterance, start - 1)
+    : lexicon.objects.has(words, start)
+  const object = isNoun ? matchObject(utterance, start, features) : null
   if (!object) return null
-  const isComplete =
-    object.end === words.length ||
-    hasPauseBefore(utterance, object.end) ||
-    isIntroducerStart(utterance, object.end, features) ||
-    lexicon.sentenceOpeners.has(words, object.end) ||
-    lexicon.clauseMarkers.has(words, object.end) ||
-    matchChannel(utterance, object.end, features) !== null
-  const isSubject = features.verbClass !== undefined || isPredicateStart(utterance, object.end)
-  return isComplete || (object.value.messenger === 'messages' && !isSubject) ? object : null
+  const isSubject =
+    isPredicateStart(utterance, object.end) && !lexicon.sentenceOpeners.has(words, object.end + 1)
+  return isSubject ? null : object
 }
 
 /** Skips "please" or "right now" when addressed to the app, but not in "please don't wait up". */
 function skipCommandFillers(utterance: Utterance, start: number, features: Features): number {
   const { words, lexicon } = utterance
-  if (isQuoteStart(utterance, start)) return start
+  if (isQuoteStart(utterance, start) || lexicon.complementizers.has(words, start)) return start
   const end = lexicon.fillers.skip(words, start)
   const isAddressedToApp =
     end === words.length ||
@@ -110,11 +120,20 @@ function matchLinker(
   if (isQuoteStart(utterance, start)) return null
   const linker = lexicon.linkers.match(words, start)
   if (linker || features.verbClass) return linker
+
+  const sendLinker = lexicon.sendLinkers.match(words, start)
+  if (sendLinker) return sendLinker.value && { value: sendLinker.value, end: sendLinker.end }
+
   const clauseLinker = lexicon.clauseLinkers.match(words, start)
+  if (!clauseLinker) return null
+  const clauseOpeners =
+    clauseLinker.value.verbClass === 'ask'
+      ? [lexicon.clauseMarkers, lexicon.auxiliaries, lexicon.recipientPrepositions]
+      : [lexicon.subjects]
   const precedesClause =
-    clauseLinker &&
-    [lexicon.clauseMarkers, lexicon.subjects].some((table) => table.has(words, clauseLinker.end))
-  return lexicon.sendLinkers.match(words, start) ?? (precedesClause ? clauseLinker : null)
+    isQuoteStart(utterance, clauseLinker.end) ||
+    hasAnyPhrase(words, clauseLinker.end, clauseOpeners)
+  return precedesClause ? clauseLinker : null
 }
 
 function skipComplementizer(
@@ -122,10 +141,11 @@ function skipComplementizer(
   start: number,
   features: Features
 ): number {
-  // After "запитай", "що" means "what".
+  // After "запитай", "що" always means "what".
   if (features.verbClass === 'ask' && lexicon.clauseMarkers.has(words, start)) return start
-  const complementizer = lexicon.complementizers.match(words, start)
-  return complementizer?.value ? complementizer.end : start
+  const phrase = lexicon.complementizers.match(words, start)
+  if (phrase?.value === 'complementizer') return phrase.end
+  return phrase?.value === 'interrogative' && features.verbClass ? start + 1 : start
 }
 
 function isIntroducerStart(utterance: Utterance, index: number, features: Features): boolean {

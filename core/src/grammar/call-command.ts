@@ -55,17 +55,14 @@ export function buildCallParse(
   name: NameSpan,
   suffixStart = name.end
 ): CommandParse {
-  const { words, lexicon, language } = utterance
+  const { words, language } = utterance
   const { value: features, end } = matchCallSuffix(utterance, suffixStart, head.features)
   const { contactQuery, spokenTarget } = describeRecipient(utterance, name)
   const isFaceTime = features.action === 'facetime'
   const hasIgnoredWords = end < words.length || name.start > head.end
   return {
     action: isFaceTime ? 'facetime' : 'call',
-    // The possessive belongs to the label in "Dad's work number", but to the name in "Luigi's".
-    contactQuery: lexicon.bareLabels.has(words, name.end)
-      ? contactQuery.replace(/'s$/i, '')
-      : contactQuery,
+    contactQuery,
     channel: isFaceTime ? 'facetime' : 'phone',
     body: null,
     numberLabel: features.numberLabel ?? null,

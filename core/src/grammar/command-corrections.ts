@@ -3,36 +3,11 @@ import { matchCallSuffix } from './call-command.ts'
 import { matchCommandHead, type CommandHead } from './command-head.ts'
 import { matchCorrectionMarker, type CorrectionMarker } from './correction-marker.ts'
 import { matchChannel } from './modifiers.ts'
-import { listNameEnds } from './name-boundary.ts'
+import { findNameEnd } from './name-boundary.ts'
+import { hasAnyPhrase } from './phrase-table.ts'
 import { canStartName, findFixedNameEnd, findVerbComplement, MAX_NAME_WORDS } from './recipient.ts'
-import { findIndexInRange, listIndexes, type Utterance, type Word } from './utterance.ts'
-import { isCapitalized, isNameLike, isPersonWord, isPredicateStart } from './word-classes.ts'
-
-const MAX_CANCELLATION_WORDS = 8
-
-/** True when the speaker withdrew the command: "call Mom, no wait, cancel that". */
-export function isCancelled(utterance: Utterance, head: CommandHead): boolean {
-  const { words, lexicon } = utterance
-  // After "to" or "and" it is the purpose of the command: "call the dentist to cancel".
-  const isAddressedToApp = (index: number): boolean => !lexicon.verbConnectors.has(words, index - 1)
-  if (head.features.action === 'message') {
-    return listIndexes(
-      Math.max(head.end, words.length - MAX_CANCELLATION_WORDS),
-      words.length
-    ).some(
-      (index) =>
-        lexicon.messageCancellations.match(words, index)?.end === words.length &&
-        isAddressedToApp(index)
-    )
-  }
-  return listIndexes(head.end + 1, words.length).some((index) => {
-    const cancellation = lexicon.callCancellations.match(words, index)
-    if (!cancellation) return index === words.length - 1 && lexicon.negations.has(words, index)
-    const isInsideName =
-      cancellation.value === 'ambiguous' && isNameLike(utterance, cancellation.end)
-    return !isInsideName && isAddressedToApp(index)
-  })
-}
+import { findIndexInRange, type Utterance, type Word } from './utterance.ts'
+import { isCapitalized, isPersonWord, isPredicateStart } from './word-classes.ts'
 
 /**
  * Applies the first correction of the verb, the recipient or the channel, and returns the words
@@ -47,13 +22,9 @@ export function applyCommandCorrection(utterance: Utterance, head: CommandHead):
 
 function correctCall(utterance: Utterance, head: CommandHead): Word[] | null {
   const { words, lexicon } = utterance
-  const markerStart = findIndexInRange(
-    head.end + 1,
-    words.length,
-    (index) =>
-      lexicon.verbConnectors.has(words, index) ||
-      (lexicon.correctionMarkers.has(words, index) &&
-        index >= (findFixedNameEnd(utterance, head) ?? 0))
+  const searchStart = findFixedNameEnd(utterance, head) ?? head.end + 1
+  const markerStart = findIndexInRange(searchStart, words.length, (index) =>
+    hasAnyPhrase(words, index, [lexicon.verbConnectors, lexicon.correctionMarkers])
   )
   const marker = markerStart === null ? null : matchCorrectionMarker(utterance, markerStart)
   if (!marker) return null
@@ -88,7 +59,7 @@ function correctCall(utterance: Utterance, head: CommandHead): Word[] | null {
 
 function correctMessage(utterance: Utterance, head: CommandHead): Word[] | null {
   const { words } = utterance
-  const [nameEnd] = listNameEnds(utterance, head)
+  const nameEnd = findNameEnd(utterance, head)
   const modifiersEnd = matchMessageModifiers(utterance, nameEnd, head.features).end
   const marker = matchCorrectionMarker(utterance, modifiersEnd)
   if (!marker) return null
@@ -169,7 +140,7 @@ function isReplacementName(
   if (isCapitalized(utterance, head.end) && !isCapitalized(utterance, nameStart) && !isRole)
     return false
   const newHead = { ...head, end: nameStart }
-  const [nameEnd] = listNameEnds(utterance, newHead)
+  const nameEnd = findNameEnd(utterance, newHead)
   const isMarked =
     matchBodyLink(utterance, nameEnd, head.features).isExplicit ||
     findVerbComplement(utterance, newHead)?.start === nameEnd

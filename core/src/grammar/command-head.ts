@@ -20,7 +20,9 @@ export function matchCommandHead(utterance: Utterance, start: number): CommandHe
   const { words, lexicon } = utterance
   const preambleEnd = skipPreambles(utterance, start)
   const channel = matchChannel(utterance, preambleEnd, {}) ?? matchAppLaunch(utterance, preambleEnd)
-  const verbStart = channel ? skipPreambles(utterance, channel.end) : preambleEnd
+  const verbStart = channel
+    ? skipPreambles(utterance, lexicon.verbConnectors.skip(words, channel.end))
+    : preambleEnd
   let head = matchVerb(utterance, verbStart, channel?.value ?? {})
   if (!head) return null
   for (let next = extendHead(utterance, head); next; next = extendHead(utterance, head)) head = next
@@ -48,6 +50,7 @@ function matchAppLaunch({ words, lexicon }: Utterance, start: number): Match<Fea
 
 function matchVerb(utterance: Utterance, start: number, features: Features): CommandHead | null {
   const { words, lexicon } = utterance
+  if (lexicon.nonCommands.has(words, start)) return null
   const verb = lexicon.verbs.match(words, start)
   // "The call with Anna" and "my message to Bob" start statements.
   const object = lexicon.determiners.has(words, start) ? null : matchObject(utterance, start, {})

@@ -6,6 +6,8 @@ export interface CorrectionMarker {
   end: number
   /** False when the words are also common in ordinary speech: "no", "sorry". */
   isStrong: boolean
+  /** True for "wait" or "oh" with no other marker. */
+  isInterjection: boolean
 }
 
 export function matchCorrectionMarker(
@@ -14,10 +16,13 @@ export function matchCorrectionMarker(
 ): CorrectionMarker | null {
   let end = start
   let isStrong = false
+  let isInterjection = true
   for (;;) {
     const phrase = lexicon.correctionMarkers.match(words, end)
-    if (!phrase || phrase.value === 'exempt') return end > start ? { start, end, isStrong } : null
+    if (!phrase || phrase.value === 'exempt')
+      return end > start ? { start, end, isStrong, isInterjection } : null
     isStrong ||= phrase.value === 'strong'
+    isInterjection &&= phrase.value === 'interjection'
     end = phrase.end
   }
 }

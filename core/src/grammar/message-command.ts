@@ -3,7 +3,7 @@ import type { CommandHead } from './command-head.ts'
 import { CONFIDENCE } from './confidence.ts'
 import type { Features } from './lexicon/types.ts'
 import { buildMessageBody } from './message-body.ts'
-import { listNameEnds } from './name-boundary.ts'
+import { findNameEnd, listOtherNameEnds } from './name-boundary.ts'
 import { describeRecipient, findNameAfterRole, type NameSpan } from './recipient.ts'
 import { findTrailingChannel } from './trailing-channel.ts'
 import type { CommandParse, MessageBody } from './types.ts'
@@ -11,9 +11,12 @@ import type { Utterance } from './utterance.ts'
 
 /** Returns the interpretations of a message whose name starts at `head.end`, best first. */
 export function listMessageParses(utterance: Utterance, head: CommandHead): CommandParse[] {
-  const [bestEnd, ...otherEnds] = listNameEnds(utterance, head)
+  const bestEnd = findNameEnd(utterance, head)
   const bestName = { start: head.end, end: bestEnd }
-  const otherNames = otherEnds.map((end) => ({ start: head.end, end }))
+  const otherNames = listOtherNameEnds(utterance, head, bestEnd).map((end) => ({
+    start: head.end,
+    end,
+  }))
   const alternatives = [...otherNames, findNameAfterRole(utterance, bestName)]
     .filter((name) => name !== null)
     .map((name) => ({

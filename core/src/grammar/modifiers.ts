@@ -27,7 +27,9 @@ export function matchObject(
   if (app?.value.messenger) {
     const noun = lexicon.objects.match(words, app.end)
     candidates.unshift(noun && { value: { ...noun.value, ...app.value }, end: noun.end })
-    candidates.push({ value: { action: 'message', ...app.value }, end: app.end })
+    // "What's up" is an app only after an article.
+    const isGreeting = nounStart === start && lexicon.questionWords.has(words, start)
+    if (!isGreeting) candidates.push({ value: { action: 'message', ...app.value }, end: app.end })
   }
   return candidates.find((object) => object && isCompatible(features, object.value)) ?? null
 }

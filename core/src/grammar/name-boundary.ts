@@ -1,5 +1,6 @@
 import { matchBodyLink } from './body-link.ts'
 import type { CommandHead } from './command-head.ts'
+import { hasAnyPhrase } from './phrase-table.ts'
 import { findShortestNameEnd, MAX_NAME_WORDS } from './recipient.ts'
 import { findIndexInRange, hasPauseBefore, listIndexes, type Utterance } from './utterance.ts'
 import {
@@ -7,50 +8,66 @@ import {
   isFunctionWord,
   isNameLike,
   isPersonWord,
+  isPossessive,
   isPredicateStart,
   isSurname,
 } from './word-classes.ts'
 
-/** Returns the indexes at which the name of a message's recipient can end, most probable first. */
-export function listNameEnds(utterance: Utterance, head: CommandHead): [number, ...number[]] {
+/** Returns the most probable end of the name of a message's recipient. */
+export function findNameEnd(utterance: Utterance, head: CommandHead): number {
   const shortestEnd = findShortestNameEnd(utterance, head.end)
   const longestEnd = findLongestNameEnd(utterance, head, shortestEnd)
-  const isMarked =
-    matchBodyLink(utterance, longestEnd, head.features).isExplicit &&
-    isWholeName(utterance, head, shortestEnd, longestEnd)
-  const bestEnd = isMarked
-    ? longestEnd
-    : (findIndexInRange(
-        shortestEnd,
-        longestEnd,
-        (index) => !continuesName(utterance, head, index)
-      ) ?? longestEnd)
-
-  // Moving an evident surname into the body would offer "John Smith" for "John Baker".
-  const isBodyStartEvident = isMarked || isClauseStart(utterance, head, bestEnd)
-  const splitsName = (end: number): boolean =>
-    end < bestEnd &&
-    isBodyStartEvident &&
-    (isCapitalized(utterance, end) ||
-      isSurname(utterance, end) ||
-      (isMarked && isReportingVerbWithPlainName(utterance, head)))
-  const otherEnds = listIndexes(shortestEnd, longestEnd + 1).filter(
-    (end) =>
-      end !== bestEnd &&
-      !splitsName(end) &&
-      (end === shortestEnd || !isFunctionWord(utterance, end - 1))
+  if (longestEnd === shortestEnd) return shortestEnd
+  const isMarked = matchBodyLink(utterance, longestEnd, head.features).isExplicit
+  if (isMarked && isWholeName(utterance, head, shortestEnd, longestEnd)) return longestEnd
+  return (
+    findIndexInRange(shortestEnd, longestEnd, (index) => !continuesName(utterance, head, index)) ??
+    longestEnd
   )
-  return [bestEnd, ...otherEnds]
 }
 
-/** A name never extends past a pause, a subject pronoun or an explicit link to the body. */
+/** Returns the possible ends of the name other than `bestEnd`, for the address book to settle. */
+export function listOtherNameEnds(
+  utterance: Utterance,
+  head: CommandHead,
+  bestEnd: number
+): number[] {
+  const shortestEnd = findShortestNameEnd(utterance, head.end)
+  return listIndexes(shortestEnd, findLongestNameEnd(utterance, head, shortestEnd) + 1).filter(
+    (end) => {
+      if (end === bestEnd || isFunctionWord(utterance, end - 1)) return false
+      return end > bestEnd || !isCertainNameWord(utterance, head, end, bestEnd)
+    }
+  )
+}
+
+/** Moving such a word into the body would offer John Smith for "tell John Baker that I left". */
+function isCertainNameWord(
+  utterance: Utterance,
+  head: CommandHead,
+  index: number,
+  nameEnd: number
+): boolean {
+  if (isCapitalized(utterance, index) || isSurname(utterance, index))
+    return isClauseStart(utterance, head, nameEnd)
+  if (!head.features.verbClass || isCapitalized(utterance, head.end)) return false
+  const link = matchBodyLink(utterance, nameEnd, head.features)
+  // A preposition can also continue a body: "tell john kudos to the team".
+  return (
+    link.isExplicit &&
+    (link.bodyStart > nameEnd || !utterance.lexicon.connectives.has(utterance.words, nameEnd))
+  )
+}
+
+/** A name never extends past a pause, most function words or an explicit link to the body. */
 function findLongestNameEnd(utterance: Utterance, head: CommandHead, shortestEnd: number): number {
   const { words, lexicon } = utterance
   const limit = Math.min(head.end + MAX_NAME_WORDS - 1, words.length)
+  const innerWords = [lexicon.nameConnectors, lexicon.verbConnectors, lexicon.determiners]
   const isBoundary = (index: number): boolean =>
     hasPauseBefore(utterance, index) ||
     words[index]?.kind === 'symbol' ||
-    lexicon.subjects.has(words, index) ||
+    (isFunctionWord(utterance, index) && !hasAnyPhrase(words, index, innerWords)) ||
     matchBodyLink(utterance, index, head.features).isExplicit
   return findIndexInRange(shortestEnd, limit, isBoundary) ?? limit
 }
@@ -73,7 +90,7 @@ function isWholeName(utterance: Utterance, head: CommandHead, start: number, end
         (head.features.verbClass !== undefined || isPersonWord(utterance, index))
       : isNameLike(utterance, index) &&
         (head.features.verbClass !== undefined || !isCapitalized(utterance, head.end))
-    if (!isName && !lexicon.namePrefixes.has(words, index - 1)) return false
+    if (!isName && !completesName(utterance, index)) return false
   }
   return true
 }
@@ -81,7 +98,7 @@ function isWholeName(utterance: Utterance, head: CommandHead, start: number, end
 /** Decides whether `words[index]` belongs to the name when nothing marks the start of the body. */
 function continuesName(utterance: Utterance, head: CommandHead, index: number): boolean {
   const { words, lexicon } = utterance
-  if (lexicon.namePrefixes.has(words, index - 1)) return !isFunctionWord(utterance, index)
+  if (completesName(utterance, index)) return true
   const previousRole = lexicon.roles.match(words, index - 1)?.value
   if (
     previousRole === 'standalone' ||
@@ -91,12 +108,25 @@ function continuesName(utterance: Utterance, head: CommandHead, index: number): 
     return false
   if (isSurname(utterance, index)) return true
   if (!isCapitalized(utterance, index)) {
-    return !isCapitalized(utterance, index - 1) && isClauseStart(utterance, head, index + 1)
+    const isInflectedAsName = lexicon.dativePattern?.test(words[index]?.key ?? '') ?? true
+    return (
+      isInflectedAsName &&
+      !isCapitalized(utterance, index - 1) &&
+      isClauseStart(utterance, head, index + 1)
+    )
   }
   // "Bill" is the subject of the body in "text Mark Bill is late" and "text Mark Bill and I left".
   const isSubject =
     isPredicateStart(utterance, index + 1) || lexicon.connectives.has(words, index + 1)
   return !isSubject || isClauseStart(utterance, head, index + 1)
+}
+
+/** True for the second word of "Mr Lee", "little sister" and "Anna's mom". */
+function completesName(utterance: Utterance, index: number): boolean {
+  const followsPrefix =
+    utterance.lexicon.namePrefixes.has(utterance.words, index - 1) ||
+    isPossessive(utterance, index - 1)
+  return followsPrefix && !isFunctionWord(utterance, index)
 }
 
 /** True when the words from `index` on are a complete body, or there are none. */
@@ -110,16 +140,10 @@ function isClauseStart(utterance: Utterance, head: CommandHead, index: number): 
     (head.features.verbClass === 'ask' || lexicon.subjects.has(words, index + 1))
   return (
     isQuestion ||
-    [lexicon.sentenceOpeners, lexicon.determiners, lexicon.questionWords].some((table) =>
-      table.has(words, index)
-    )
+    hasAnyPhrase(words, index, [
+      lexicon.sentenceOpeners,
+      lexicon.determiners,
+      lexicon.questionWords,
+    ])
   )
-}
-
-function isReportingVerbWithPlainName(utterance: Utterance, head: CommandHead): boolean {
-  return head.features.verbClass !== undefined && !isCapitalized(utterance, head.end)
-}
-
-function isPossessive({ words }: Utterance, index: number): boolean {
-  return words[index]?.key.endsWith("'s") ?? false
 }

@@ -1,13 +1,19 @@
 import { LANGUAGES, type Language } from '../command/index.ts'
-import { parseBodyFirstCommand } from './body-first-command.ts'
+import { parseBodyFirstCommand, parseTrailingCommand } from './body-first-command.ts'
 import { matchBodyLink } from './body-link.ts'
 import { buildCallParse, listCallParses } from './call-command.ts'
-import { applyCommandCorrection, isCancelled } from './command-corrections.ts'
+import { isCancelled } from './cancellation.ts'
+import { applyCommandCorrection } from './command-corrections.ts'
 import { matchCommandHead, type CommandHead } from './command-head.ts'
 import { CONFIDENCE } from './confidence.ts'
 import { buildMessageParse, listMessageParses } from './message-command.ts'
-import { listNameEnds } from './name-boundary.ts'
-import { canStartName, findFixedNameEnd, findVerbComplement } from './recipient.ts'
+import { findNameEnd } from './name-boundary.ts'
+import {
+  canStartName,
+  findFixedNameEnd,
+  findVerbComplement,
+  moveLeadingRecipient,
+} from './recipient.ts'
 import { normalizeTranscript } from './tokenizer.ts'
 import type { CommandParse } from './types.ts'
 import { createUtterance, type Utterance } from './utterance.ts'
@@ -28,8 +34,10 @@ export function parseCommand(transcript: string, language: Language): CommandPar
 export function listCommandParses(transcript: string, language: Language): CommandParse[] {
   const text = normalizeTranscript(transcript)
   for (const candidate of new Set([language, ...LANGUAGES])) {
-    const parses = parseUtterance(createUtterance(text, candidate), 0)
-    if (parses.length > 0) return parses
+    const utterance = moveLeadingRecipient(createUtterance(text, candidate))
+    if (matchCommandHead(utterance, 0)) return parseUtterance(utterance, 0)
+    const trailingCommand = parseTrailingCommand(utterance)
+    if (trailingCommand) return [trailingCommand]
   }
   return []
 }
@@ -78,11 +86,7 @@ function hasDictatedBody(
 ): boolean {
   if (!head.verb.allowsBodyFirst || (fixedNameEnd === null && !isPersonWord(utterance, head.end)))
     return false
-  const link = matchBodyLink(
-    utterance,
-    fixedNameEnd ?? listNameEnds(utterance, head)[0],
-    head.features
-  )
+  const link = matchBodyLink(utterance, fixedNameEnd ?? findNameEnd(utterance, head), head.features)
   return (
     link.isExplicit ||
     link.features.messenger !== undefined ||

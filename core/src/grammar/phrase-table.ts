@@ -55,6 +55,15 @@ export function createPhraseSet(...patterns: string[]): PhraseSet {
   return new PhraseTable(patterns.map((pattern) => [pattern, true]))
 }
 
+/** True when a phrase of any of `tables` starts at `words[start]`. */
+export function hasAnyPhrase(
+  words: KeyedWords,
+  start: number,
+  tables: PhraseTable<unknown>[]
+): boolean {
+  return tables.some((table) => table.has(words, start))
+}
+
 function buildTrie<Value>(entries: readonly Entry<Value>[]): TrieNode<Value> {
   const root: TrieNode<Value> = { children: new Map() }
   for (const [pattern, value] of entries) {

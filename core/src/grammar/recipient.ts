@@ -5,7 +5,7 @@ import type { Match } from './phrase-table.ts'
 import { matchSpokenTarget } from './spoken-target.ts'
 import type { CommandParse } from './types.ts'
 import { joinWords, listIndexes, type Utterance } from './utterance.ts'
-import { isCapitalized, isPersonWord } from './word-classes.ts'
+import { isCapitalized, isPersonWord, isPossessive } from './word-classes.ts'
 
 export const MAX_NAME_WORDS = 6
 
@@ -15,19 +15,38 @@ export interface NameSpan {
   end: number
 }
 
+/** Reorders "мамі подзвони" as "подзвони мамі". Returns any other utterance unchanged. */
+export function moveLeadingRecipient(utterance: Utterance): Utterance {
+  const { words, lexicon } = utterance
+  const start = lexicon.preambles.skip(words, 0)
+  const name = words[start]
+  if (!name || !lexicon.dativePattern?.test(name.key)) return utterance
+  const verb = lexicon.verbs.match(words, start + 1)
+  // A pause makes the name a form of address.
+  if (!verb || hasPauseBefore(utterance, start + 1) || !isPersonWord(utterance, start))
+    return utterance
+  return {
+    ...utterance,
+    words: [...words.slice(start + 1, verb.end), name, ...words.slice(verb.end)],
+  }
+}
+
 /** True when the word after `head` can start a name: not in "tell me" or "передай сіль". */
 export function canStartName(utterance: Utterance, head: CommandHead): boolean {
   const { words, lexicon } = utterance
-  const word = words[head.end]
-  if (!word || word.kind === 'symbol' || lexicon.nonRecipients.has(words, head.end)) return false
-  const hasDeterminer = lexicon.determiners.has(words, head.end - 1)
-  if (head.verb.isUsuallyNoun && !hasDeterminer && !isPersonWord(utterance, head.end)) return false
-  return (
-    head.features.action !== 'message' ||
-    lexicon.recipientPattern.test(word.key) ||
-    isCapitalized(utterance, head.end) ||
-    (isPersonWord(utterance, head.end) && lexicon.complementizers.has(words, head.end + 1))
+  const start = head.end
+  if (start >= words.length || lexicon.callCancellations.skip(words, start) === words.length)
+    return false
+  if (lexicon.nonRecipients.has(words, start) && !isAcronym(utterance, start)) return false
+  if (
+    head.verb.isUsuallyNoun &&
+    !isPersonWord(utterance, start) &&
+    !lexicon.namePrefixes.has(words, start)
   )
+    return false
+  return head.features.action === 'message'
+    ? canStartMessageRecipient(utterance, start)
+    : canStartCallRecipient(utterance, start)
 }
 
 /** Returns the end of a recipient whose length is certain: a number, an address or a pronoun. */
@@ -56,7 +75,13 @@ export function findVerbComplement(
     const index = lexicon.fillers.skip(words, channel?.end ?? start)
     const particle = head.verb.particle?.match(words, index)
     if (particle) return { start, end: particle.end, value: { ...channel?.value } }
-    const object = head.verb.needsObject ? matchObject(utterance, index, head.features) : null
+    // Without an article the word is a verb: "have Mom call me".
+    const isNoun =
+      head.features.action === 'message' ||
+      isPossessive(utterance, index - 1) ||
+      (lexicon.indefiniteArticles?.has(words, index) ?? true)
+    const object =
+      head.verb.needsObject && isNoun ? matchObject(utterance, index, head.features) : null
     if (object) return { start, end: object.end, value: { ...object.value, ...channel?.value } }
     if (
       channel ||
@@ -84,13 +109,43 @@ export function describeRecipient(
   utterance: Utterance,
   name: NameSpan
 ): Pick<CommandParse, 'contactQuery' | 'spokenTarget'> {
-  const words = utterance.words.slice(name.start, name.end)
-  const isPronoun = words.length === 1 && utterance.lexicon.recipientPronouns.has(words, 0)
-  const target = matchSpokenTarget({ ...utterance, words }, 0, false)
+  const { words, lexicon } = utterance
+  const nameWords = words.slice(name.start, name.end)
+  if (nameWords.length === 1 && lexicon.recipientPronouns.has(nameWords, 0))
+    return { contactQuery: '', spokenTarget: null }
+  const text = balanceBrackets(joinWords(nameWords))
+  // The possessive is not part of the name in "Dad's work number", but it is in "Luigi's".
+  const isPossessor =
+    lexicon.bareLabels.has(words, name.end) || lexicon.objects.has(words, name.end)
+  const target = matchSpokenTarget({ ...utterance, words: nameWords }, 0, false)
   return {
-    contactQuery: isPronoun ? '' : balanceBrackets(joinWords(words)),
-    spokenTarget: target?.end === words.length ? target.value : null,
+    contactQuery: isPossessor ? text.replace(/'s$/i, '') : text,
+    spokenTarget: target?.end === nameWords.length ? target.value : null,
   }
+}
+
+function canStartMessageRecipient(utterance: Utterance, start: number): boolean {
+  const { words, lexicon } = utterance
+  if (words[start]?.kind === 'symbol' || lexicon.inanimateObjects.has(words, start)) return false
+  if (lexicon.recipientPattern.test(words[start]?.key ?? '') || isCapitalized(utterance, start))
+    return true
+  // Recognisers often mishear a case ending, so the words around the name can vouch for it.
+  const isMarked =
+    lexicon.recipientPrepositions.has(words, start - 1) ||
+    lexicon.complementizers.has(words, start + 1)
+  return lexicon.dativePattern !== null && (isMarked || lexicon.roles.has(words, start))
+}
+
+function canStartCallRecipient({ words, lexicon }: Utterance, start: number): boolean {
+  const hasOnlySymbols = words.slice(start).every((word) => word.kind === 'symbol')
+  return !hasOnlySymbols && lexicon.inanimateObjects.skip(words, start) < words.length
+}
+
+/** True for "IT" in "call IT support", unless the rest of the name is in capitals too. */
+function isAcronym({ words }: Utterance, index: number): boolean {
+  return (
+    /^\p{Lu}{2,}$/u.test(words[index]?.text ?? '') && /\p{Ll}/u.test(words[index + 1]?.text ?? '')
+  )
 }
 
 /** Restores the bracket at either end of "(617) 555-0195" or "клініку «Барвінок»". */

@@ -34,7 +34,8 @@ function matchPhoneNumber(
   for (let group = matchDigits(utterance, end); group; group = matchDigits(utterance, end)) {
     value += group.value
     end = group.end
-    if (isBodyExpected && COMPLETE_NUMBER_PATTERN.test(value)) break
+    const endsWithLocalNumber = /\d{3}-\d{4}$/.test(words[end - 1]?.text ?? '')
+    if (isBodyExpected && (endsWithLocalNumber || COMPLETE_NUMBER_PATTERN.test(value))) break
   }
   const digitCount = value.replace('+', '').length
   return digitCount >= MIN_PHONE_DIGITS ? { value: { kind: 'phone', value }, end } : null

@@ -9,9 +9,9 @@ export interface Token {
   end: number
 }
 
-// An alphanumeric run with its inner connectors: any of ' - _ @ . and, between digits, any of , : /
+// An alphanumeric run with its inner connectors (' - _ @ & . and, between digits, , : /).
 const TOKEN_PATTERN =
-  /(?:\+(?=\d))?[\p{L}\p{N}](?:[\p{L}\p{N}\p{M}]|['_@.-](?=[\p{L}\p{N}])|(?<=\d)[,:/](?=\d))*|\S/gu
+  /(?:\+(?=\d))?[\p{L}\p{N}](?:[\p{L}\p{N}\p{M}]|['_@&.-](?=[\p{L}\p{N}])|(?<=\d)[,:/](?=\d))*|\S/gu
 
 /**
  * Returns `transcript` in NFC with straight apostrophes and single spaces. Control characters,

@@ -1,6 +1,7 @@
 import type { BodyLink } from './body-link.ts'
 import type { Features } from './lexicon/types.ts'
 import { matchChannel } from './modifiers.ts'
+import { hasAnyPhrase } from './phrase-table.ts'
 import {
   findIndexInRange,
   hasPauseBefore,
@@ -38,9 +39,11 @@ export function findTrailingChannel(
       (index) => lexicon.sendInstructions.match(words, index)?.end === channelStart
     )
     const start = instructionStart ?? channelStart
-    const belongsToBody =
-      isAboutApp(utterance, link.bodyStart, start) ||
-      (instructionStart !== null && isInstructionForRecipient(utterance, link, start))
+    const isPartOfSentence =
+      instructionStart === null
+        ? lexicon.ambiguousChannels.has(words, start)
+        : isInstructionForRecipient(utterance, link, start)
+    const belongsToBody = isPartOfSentence || isAboutApp(utterance, link.bodyStart, start)
     return belongsToBody ? null : { start, features: channel.value }
   }
   return null
@@ -48,23 +51,34 @@ export function findTrailingChannel(
 
 function isAboutApp(utterance: Utterance, bodyStart: number, channelStart: number): boolean {
   const { words, lexicon } = utterance
-  const contextStart = Math.max(bodyStart, channelStart - CONTEXT_WORD_COUNT)
-  // Stays true while only pronouns and adverbs precede the app: "is she still on Viber".
-  let isPredicate = !hasPauseBefore(utterance, channelStart)
-  for (let index = channelStart - 1; index >= contextStart; index--) {
-    if (isSentenceStart(utterance, index + 1)) return false
-    if (lexicon.appContextWords.has(words, index)) return true
-    const startsShortQuestion =
-      index === bodyStart &&
-      channelStart - index <= 3 &&
-      lexicon.auxiliaries.has(words, index) &&
-      !lexicon.subjects.has(words, index + 1)
-    if (lexicon.copulas.has(words, index) && (isPredicate || startsShortQuestion)) return true
-    isPredicate &&= [lexicon.subjects, lexicon.negations, lexicon.adverbs].some((table) =>
-      table.has(words, index)
-    )
+  const contextIndexes = listIndexes(
+    Math.max(bodyStart, channelStart - CONTEXT_WORD_COUNT),
+    channelStart + 1
+  )
+  const sentenceStart =
+    contextIndexes.filter((index) => isSentenceStart(utterance, index)).at(-1) ?? 0
+  const sentenceIndexes = contextIndexes.filter(
+    (index) => index >= sentenceStart && index < channelStart
+  )
+  if (sentenceIndexes.some((index) => lexicon.appActivityVerbs.has(words, index))) return true
+  if (hasPauseBefore(utterance, channelStart)) return false
+  return (
+    lexicon.appContentWords.has(words, channelStart - 1) ||
+    isPredicate(utterance, bodyStart, channelStart)
+  )
+}
+
+/** True when the app completes "to be": "she's on Viber", "is she still on Viber". */
+function isPredicate(utterance: Utterance, bodyStart: number, channelStart: number): boolean {
+  const { words, lexicon } = utterance
+  if (!lexicon.locativePrepositions.has(words, channelStart)) return false
+  const skippedWords = [lexicon.subjects, lexicon.roles, lexicon.negations, lexicon.adverbs]
+  let index = channelStart - 1
+  while (index >= bodyStart && !lexicon.copulas.has(words, index)) {
+    if (!hasAnyPhrase(words, index, skippedWords)) return false
+    index--
   }
-  return isPredicate
+  return true
 }
 
 /** True for "send it" in "to sign it and send it by email" and "I will send it by email". */
@@ -72,12 +86,12 @@ function isInstructionForRecipient(utterance: Utterance, link: BodyLink, start: 
   const { words, lexicon } = utterance
   if (isSentenceStart(utterance, start)) return false
   const isRequest = lexicon.requestMarkers.has(words, link.bodyStart)
-  const continuesClause = [
+  const continuesClause = hasAnyPhrase(words, start - 1, [
     lexicon.subjects,
     lexicon.auxiliaries,
     lexicon.negations,
     lexicon.adverbs,
     lexicon.verbConnectors,
-  ].some((table) => table.has(words, start - 1))
+  ])
   return isRequest || (continuesClause && !hasPauseBefore(utterance, start))
 }

@@ -1,8 +1,9 @@
+import { hasAnyPhrase } from './phrase-table.ts'
 import type { Utterance } from './utterance.ts'
 
 /** True for "Anna", but not for "anna" or "ANNA": text in one case says nothing about names. */
 export function isCapitalized({ words }: Utterance, index: number): boolean {
-  return /^\p{Lu}.*\p{Ll}/u.test(words[index]?.text ?? '')
+  return /^\p{Lu}(?:$|.*\p{Ll})/u.test(words[index]?.text ?? '')
 }
 
 export function isSurname({ words, lexicon }: Utterance, index: number): boolean {
@@ -21,12 +22,12 @@ export function isPredicateStart({ words, lexicon }: Utterance, index: number): 
 
 /** True for a word that is not part of a name even when it is capitalized. */
 export function isFunctionWord({ words, lexicon }: Utterance, index: number): boolean {
-  return [
+  return hasAnyPhrase(words, index, [
     lexicon.nonRecipients,
     lexicon.sentenceOpeners,
     lexicon.determiners,
     lexicon.negations,
-  ].some((table) => table.has(words, index))
+  ])
 }
 
 /** True for a word that is more probably a name than ordinary vocabulary. */
@@ -36,12 +37,17 @@ export function isNameLike(utterance: Utterance, index: number): boolean {
   if (word?.kind !== 'word' || isFunctionWord(utterance, index)) return false
   const vocabulary = [
     lexicon.commonWords,
+    lexicon.inanimateObjects,
+    lexicon.verbs,
     lexicon.predicateOpeners,
     lexicon.copulas,
     lexicon.valueWords,
     lexicon.numerals,
+    lexicon.fillers,
+    lexicon.correctionMarkers,
+    lexicon.callCancellations,
   ]
-  if (vocabulary.some((table) => table.has(words, index))) return false
+  if (hasAnyPhrase(words, index, vocabulary)) return false
   if (isCapitalized(utterance, index) || isSurname(utterance, index)) return true
   return !lexicon.commonWordPattern.test(word.key) && !lexicon.predicatePattern.test(word.key)
 }
@@ -54,4 +60,8 @@ export function isPersonWord(utterance: Utterance, index: number): boolean {
     lexicon.ambiguousNames.has(words, index) ||
     isNameLike(utterance, index)
   )
+}
+
+export function isPossessive({ words }: Utterance, index: number): boolean {
+  return words[index]?.key.endsWith("'s") ?? false
 }

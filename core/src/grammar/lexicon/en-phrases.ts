@@ -63,6 +63,11 @@ export const ENGLISH_PHRASES: CommandPhrases = {
     ['get (hold|ahold|a hold) of|(get|put) [me] on the (phone|line) (with|to)', { features: CALL }],
     [`${FACETIME_NAME} [video]|videocall|videochat`, { features: FACETIME }],
     ['text|txt|message|msg|write|reply|respond', { features: MESSAGE, allowsBodyFirst: true }],
+    [
+      '(reply to|respond to|answer) (my|the|that) [last|latest] (text|message) from',
+      { features: MESSAGE },
+    ],
+    ['(reply to|respond to|answer) (my|the|that) [last|latest] email from', { features: MAIL }],
     ['ping|dm|answer', { features: MESSAGE, isUsuallyNoun: true }],
     [
       '(try|start|continue|(would|do) you mind|how about) (texting|messaging)',
@@ -72,26 +77,32 @@ export const ENGLISH_PHRASES: CommandPhrases = {
       pattern,
       { features: { ...MESSAGE, ...features }, isUsuallyNoun: true },
     ]),
+    ['i message', { features: { ...MESSAGE, messenger: 'messages' }, isUsuallyNoun: true }],
     ['tell|inform|notify|warn|say to|(would|do) you mind telling', { features: TELL }],
     ['wish', { features: TELL, isUsuallyNoun: true }],
     ['ask|check with|find out from|(would|do) you mind asking', { features: ASK }],
     ['remind', { features: REMIND }],
     ['let', { features: TELL, particle: createPhraseSet('know') }],
-    ['get', { features: CALL, particle: createPhraseSet('on the (phone|line|horn)') }],
+    ['get [me]', { features: CALL, particle: createPhraseSet('on the (phone|line|horn)') }],
     ['send [out|off|over]|say', { features: MESSAGE, needsObject: true, allowsBodyFirst: true }],
     [
       'shoot|drop|leave|compose|draft|type [up|out]|dictate|fire off',
       { features: MESSAGE, needsObject: true },
     ],
     [
-      "give|make|place|start [up]|begin|initiate|open [up]|create|prepare|do|have|launch|set up|put (in|through|me on)|(hop|jump|get) on|i (want|need|would like)|i'd like",
+      "(try|(would|do) you mind) (giving|making|placing|sending)|give|return|make|place|start [up]|begin|initiate|open [up]|create|prepare|do|have|launch|set up|put (in|through|me on)|(hop|jump|get) on|i (want|need|would like)|i'd like",
       { features: {}, needsObject: true },
     ],
   ]),
+  nonCommands: createPhraseSet(
+    '(make|create|start) [a] [new] note|write down|open (my|the)|i (want|need) a ring',
+    'text size|phone number|email address|call (history|log|forwarding|waiting)'
+  ),
   verbConnectors: createPhraseSet('and|to'),
   objectPrefixes: createPhraseSet(
     'a|an|another|the|this|that|my|new|quick|short|brief|little|following|last|latest'
   ),
+  indefiniteArticles: createPhraseSet('a|an|another'),
   objects: new PhraseTable([
     ['[phone|telephone] call [started|going|placed]|phonecall|ring|buzz', CALL],
     ['(voice|audio) call', AUDIO_CALL],
@@ -103,9 +114,9 @@ export const ENGLISH_PHRASES: CommandPhrases = {
     ['(text|txt|[text] message|msg|note|reply|response|line|dm) [sent]', MESSAGE],
     ['(email|e mail) sent', MAIL],
   ]),
-  appLaunchVerbs: createPhraseSet('open [up]|launch'),
+  appLaunchVerbs: createPhraseSet('open [up]|launch|use'),
   appPrepositions: createPhraseSet(
-    'on|in|via|through|thru|over|over on|using|use|with|by|(in|as|with) (a|an)'
+    'on|in|via|through|thru|over|over on|using|with|by|(in|as|with) (a|an)'
   ),
   apps: new PhraseTable<Features>([
     ...LATIN_MESSENGER_NAMES.map(([pattern, features]): [string, Features] => [
@@ -113,7 +124,7 @@ export const ENGLISH_PHRASES: CommandPhrases = {
       features,
     ]),
     ["what's up|whatsup", { messenger: 'whatsapp' }],
-    ['viper|vibe her|fiber', { messenger: 'viber' }],
+    ['viper|vibe her', { messenger: 'viber' }],
     ['messages [app]|i message', { messenger: 'messages' }],
     [`${FACETIME_NAME} [video]|video [call|chat]`, FACETIME],
     [`${FACETIME_NAME} (audio|voice)`, FACETIME_AUDIO],
@@ -134,6 +145,9 @@ export const ENGLISH_PHRASES: CommandPhrases = {
       { numberLabel: 'work' },
     ],
   ]),
+  unambiguousLabels: createPhraseSet(
+    `(on|at) (his|her|their) (${MOBILE}|(${HOME}|${WORK}) ${LINE})`
+  ),
   bareLabels: new PhraseTable<Features>([
     [LINE, {}],
     [`[his|her] ${MOBILE} [${LINE}]`, { numberLabel: 'mobile' }],
@@ -146,23 +160,21 @@ export const ENGLISH_PHRASES: CommandPhrases = {
   ]),
   recipientPrepositions: createPhraseSet('to|with|for|over to|out to'),
   dativePrepositions: createPhraseSet('to'),
-  hasDativeCase: false,
+  dativePattern: null,
   determiners: createPhraseSet('my|our|the'),
   linkers: new PhraseTable<Features>([
     ['saying|stating|(that|which) (says|reads)|and (say|write)', QUOTATIVE],
-    [
-      'with the (message|text|words)|the following [message|text]|quote|colon|word for word',
-      QUOTATION,
-    ],
+    ['with the (message|text|words)|the following (message|text)|colon|word for word', QUOTATION],
     [
       `(and tell|telling) ${PRONOUN}|(and let|letting) ${PRONOUN} know|(and inform|informing) ${PRONOUN}`,
       TELL,
     ],
-    [`(and ask|asking) [${PRONOUN}]`, ASK],
+    [`(and ask|asking) ${PRONOUN}`, ASK],
     [`(and remind|reminding) ${PRONOUN}`, REMIND],
   ]),
   sendLinkers: new PhraseTable<Features>([
     ['to say|it should say', QUOTATIVE],
+    ['to say (hi|hello|bye|goodbye|thanks|thank you|sorry|happy birthday) to', null],
     [
       `[to] (tell|inform) ${PRONOUN}|[to] let ${PRONOUN} know|(and wish|to wish|wishing) ${PRONOUN} [a]`,
       TELL,
@@ -172,29 +184,33 @@ export const ENGLISH_PHRASES: CommandPhrases = {
   ]),
   clauseLinkers: new PhraseTable<Features>([
     ['say|write', QUOTATIVE],
-    ['[to] ask|(and|to) (see|find out)|and check', ASK],
+    ['back|real quick', {}],
+    ['quote|the following', QUOTATION],
+    ['[to|and] ask|asking|(and|to) (see|find out)|and check', ASK],
   ]),
   complementizers: new PhraseTable([
-    ['that', true],
+    ['that', 'complementizer'],
     [
       "that (is|isn't|was|wasn't|will|won't|would|wouldn't|should|could|can|can't|might|must|does|doesn't|did|didn't|has)",
-      false,
+      'literal',
     ],
     [
       'that (sounds|sounded|works|worked|looks|looked|seems|makes|made|sucks|means|depends|helps|helped|reminds|hurts|went|took)',
-      false,
+      'literal',
     ],
     // A singular count noun cannot stand without its determiner.
     [
       'that (guy|girl|man|woman|lady|thing|place|movie|film|song|book|photo|picture|video|joke|idea|restaurant)',
-      false,
+      'literal',
     ],
   ]),
   bodyPlaceholders: createPhraseSet('it|this|that'),
   sendInstructions: createPhraseSet('[and] [please] (send [it|that|this|the message]|do it)|and'),
   correctionMarkers: new PhraseTable([
-    ['no|nope|sorry|actually|wait|oh|oops|rather|hold on|hang on', 'weak'],
-    ['no one|i (mean|meant) (it|that)', 'exempt'],
+    ['no|nope|sorry|actually|oops', 'weak'],
+    ['wait|oh|rather|hold on|hang on', 'interjection'],
+    ['no (one|second)|(actually|sorry) one|no wait (time[s]|either|here|outside)', 'exempt'],
+    ['i (mean|meant) (it|that|wow|come on|well)', 'exempt'],
     [
       'no wait|wait no|no sorry|sorry no|no actually|actually no|i (mean|meant)|or rather|(scratch|make) that|(no|actually) make it|correction|on second (thought|thoughts)',
       'strong',

@@ -29,8 +29,10 @@ export const ENGLISH_WORDS: WordClasses = {
     CONNECTIVES,
     "me|us|myself|yourself|your|his|their|these|those|if|whether|not|no|never|don't|nobody|no one|none",
     "some|any|all|(some|any)(one|body|thing)|nothing|has|have|had|does|doesn't|did|didn't|won't|can't",
-    'later|tomorrow|today|tonight|failed|ended|dropped|sent|received|cancel|stop',
-    'time|truth|difference|weather|joke[s]|story|stories|question[s]|alarm|history|log|settings|notifications|phone'
+    'later|tomorrow|today|tonight|failed|ended|dropped|sent|received'
+  ),
+  inanimateObjects: createPhraseSet(
+    'time|truth|difference|weather|joke[s]|story|stories|question[s]|alarm|history|log|settings|notifications|phone|answer|reminder|list|code|review'
   ),
   recipientPronouns: createPhraseSet('him|her|them'),
   // English has no case endings, so only the indefinite article is excluded: "tell a joke".
@@ -54,7 +56,7 @@ export const ENGLISH_WORDS: WordClasses = {
   ]),
   nameConnectors: createPhraseSet('(from|of) [the]'),
   ambiguousNames: createPhraseSet(
-    'will|may|hope|april|june|august|happy|sunny|ted|ned|fred|jared|ahmed|mohammed'
+    'will|may|hope|ping|buzz|april|june|august|happy|sunny|ted|ned|fred|jared|ahmed|mohammed'
   ),
   surnamePattern: /^(?:mc|o')\p{L}{3}|\p{L}{3}(?:sson|nson|ski|sky|stein|berg|enko|ez)$/u,
   connectives: createPhraseSet(CONNECTIVES),
@@ -98,12 +100,19 @@ export const ENGLISH_WORDS: WordClasses = {
       news|reminder|update|shame|honey|babe|baby|dear|darling|sweetie|sweetheart|dude|bro|man|hugs|kisses`
   ),
   commonWordPattern: /\p{L}{2}ing$|(?:al|te|ab|ous|ful|nt|st|ad|re|ve)ly$/u,
-  appContextWords: createPhraseSet(
-    '(call|text|post|add|follow|block|reach|contact|answer|ping|talk|watch|check|look|forward|work|email|log|sign)[s|ed|ing]',
-    '(messag|shar|invit|mov|continu|receiv)(e|es|ed|ing)|send[s|ing]|sent|write|writes|wrote|written|reply|replied',
-    'saw|seen|see (it|this|that|them|my|the|what)|read|find|found|got (it|this|that)|get (it|this|that)|heard|met|chat[s|ted|ting]|speak|spoke|ring|rang',
-    '(photo|picture|pic|video|link|file|document|group|channel|account|sticker|problem|issue|detail)[s]|status|online|active|available'
+  appActivityVerbs: createPhraseSet(
+    '(call|text|post|add|follow|block|reach|contact|answer|ping|talk|watch|check|look|forward)[s|ed|ing]',
+    '(messag|shar|invit|continu|receiv)(e|es|ed|ing)|send[s|ing]|sent|write[s]|wrote|written',
+    'reply|replied|saw|seen|see (it|this|that|them|my|the|what)|read|find|found|heard|met',
+    '(get|got) (it|this|that)|chat[s|ted|ting]|speak|spoke|ring|rang|spend|spent|waste[d]',
+    '(stop|stopped|start|started|keep|quit|try|tried|been|like|hate|prefer) using'
   ),
+  appContentWords: createPhraseSet(
+    '(photo|picture|pic|video|link|file|document|group|channel|account|sticker|problem|detail)[s]',
+    'status|online|active|available|work[s|ing]|in|up|back|go|get|not'
+  ),
+  ambiguousChannels: createPhraseSet('with'),
+  locativePrepositions: createPhraseSet('on|in'),
   valueWords: new PhraseTable([
     [
       'noon|midnight|half past|quarter (past|to)|hundred|thousand|first|second|third|fourth|fifth|sixth|seventh|eighth|ninth|tenth',

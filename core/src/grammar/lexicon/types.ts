@@ -35,11 +35,15 @@ export interface CommandPhrases {
   /** Ignored after a call, although they would be the body of a message: "thanks". */
   callClosings: PhraseSet
   verbs: PhraseTable<Verb>
+  /** Start with a verb or an object, but are not commands: "make a note". */
+  nonCommands: PhraseSet
   /** Joins two verbs: "send a text and tell Anna". */
   verbConnectors: PhraseSet
   /** Articles and adjectives before an object. */
   objectPrefixes: PhraseSet
   objects: PhraseTable<Features>
+  /** Null in a language without articles. */
+  indefiniteArticles: PhraseSet | null
   /** Precede an app that is named before the verb: "open". */
   appLaunchVerbs: PhraseSet
   appPrepositions: PhraseSet
@@ -48,28 +52,36 @@ export interface CommandPhrases {
   channelPhrases: PhraseTable<Features>
   /** Number labels that cannot be part of a name: "on her mobile". */
   labelPhrases: PhraseTable<Features>
+  /** The `labelPhrases` that cannot start a body, unlike "at work". */
+  unambiguousLabels: PhraseSet
   /** Number labels that count only after the name, and may be part of it: "work". */
   bareLabels: PhraseTable<Features>
   recipientPrepositions: PhraseSet
   /** Precede a recipient who is named after the body. */
   dativePrepositions: PhraseSet
-  /** True when a case ending can take the place of such a preposition. */
-  hasDativeCase: boolean
+  /** Matches a noun whose ending replaces such a preposition. Null in a language without cases. */
+  dativePattern: RegExp | null
   determiners: PhraseSet
   /** Introduce the body after any verb: "saying", "and ask her". */
   linkers: PhraseTable<Features>
-  /** Introduce the body only after a verb of the `send` class: "to let her know". */
-  sendLinkers: PhraseTable<Features>
+  /** Introduce the body only after a verb of the `send` class: "to say". Null exempts a phrase. */
+  sendLinkers: PhraseTable<Features | null>
   /** As `sendLinkers`, and only before a question or a clause: "to ask (if)". */
   clauseLinkers: PhraseTable<Features>
-  /** A false value marks a phrase in which the word belongs to the body: "that was fun". */
-  complementizers: PhraseTable<boolean>
+  /**
+   * The same word stays in the body in a `literal` phrase ("that was fun") and, after a verb of the
+   * `send` class, in an `interrogative` one ("що робиш").
+   */
+  complementizers: PhraseTable<'complementizer' | 'literal' | 'interrogative'>
   /** Stand for a body that was not dictated: "send it to Anna". */
   bodyPlaceholders: PhraseSet
   /** Precede an app that is named after the body: "and send it". */
   sendInstructions: PhraseSet
-  /** A `weak` marker is also common in ordinary speech. An `exempt` phrase only starts like one. */
-  correctionMarkers: PhraseTable<'strong' | 'weak' | 'exempt'>
+  /**
+   * A `weak` marker is also common in ordinary speech. An `interjection` alone corrects a command
+   * but never a body. An `exempt` phrase only starts like a marker.
+   */
+  correctionMarkers: PhraseTable<'strong' | 'weak' | 'interjection' | 'exempt'>
   /**
    * Withdraw a call wherever they stand. A `negation` also applies to a verb after it. An
    * `ambiguous` word occurs in names too: "One Stop Pharmacy".
@@ -81,8 +93,10 @@ export interface CommandPhrases {
 
 /** Word classes that tell a name from the words around it. */
 export interface WordClasses {
-  /** Words that never start a recipient: "me", "what", "the truth". */
+  /** Function words, which never start a recipient: "me", "what". */
   nonRecipients: PhraseSet
+  /** Nouns that often follow a command verb and name nobody: "(tell the) truth". */
+  inanimateObjects: PhraseSet
   /** Pronouns that stand for an unnamed recipient: "her". */
   recipientPronouns: PhraseSet
   /** Matches a word that is inflected as a recipient. */
@@ -101,7 +115,7 @@ export interface WordClasses {
   /** Start a reported question or request: "if", "when", "to". */
   clauseMarkers: PhraseSet
   subjects: PhraseSet
-  /** Start direct speech: subject pronouns and greetings. */
+  /** Start direct speech: subject pronouns, greetings and verbs in the first person. */
   sentenceOpeners: PhraseSet
   questionWords: PhraseSet
   /** Verbs that precede the subject in a question. */
@@ -119,8 +133,13 @@ export interface WordClasses {
   commonWords: PhraseSet
   /** Matches endings that are rare in names. */
   commonWordPattern: RegExp
-  /** Words of a sentence that is about an app: "saw", "call", "link". */
-  appContextWords: PhraseSet
+  /** Verbs for what people do in an app: "saw", "call". */
+  appActivityVerbs: PhraseSet
+  /** Words that a following "on Viber" completes: "photos", "available". */
+  appContentWords: PhraseSet
+  /** Channel phrases that have another sense at the end of a sentence: "(wrong) with Viber". */
+  ambiguousChannels: PhraseSet
+  locativePrepositions: PhraseSet
   /** Words that a self-correction replaces with another of the same class. */
   valueWords: PhraseTable<'number' | 'day' | 'month'>
   numerals: PhraseTable<number>

@@ -14,14 +14,14 @@ import {
 } from './shared.ts'
 import type { CommandPhrases, Features, Verb } from './types.ts'
 
-// The imperative (singular, plural, "let's") and the infinitive of each conjugation.
-const ITY = '(и|іть|імо|имо|ити|ить)'
+// The imperatives (with "-но" and "-ка" too) and the infinitive of each conjugation.
+const ITY = '(и|ино|ика|іть|імо|имо|ити)'
 const UVATY = '(уй|уйте|уймо|уємо|увати)'
 const ATY = '(ай|айте|аймо|аємо|ати)'
 
 const WRITE = '(на|від|од)пи(ши|шіть|шімо|шемо|сати|сать)'
-const TELL_VERB = `(скаж(и|іть|імо|емо)|сказати|перекаж(и|іть)|переказати|перед${ATY}|повідом[те|ити]|поперед${ITY}|сповіст${ITY}|сообщи)`
-const ASK_VERB = `((за|с|по)пит${ATY}|(по|с)прос${ITY}|уточн${ITY}|(дізна|поцікав)(йся|йтеся|тися|ся|теся)|[в|у]знай|з'ясуй[те])`
+const TELL_VERB = `(скаж(и|іть|імо|емо)|сказати|перекаж(и|іть)|переказати|перед${ATY}|повідом[те|ити]|поперед(ь|ьте|ити)|сповіст${ITY}|сообщи)`
+const ASK_VERB = `((за|с|по|пере)пит${ATY}|(по|с)прос${ITY}|уточн${ITY}|(дізна|поцікав)(йся|йтеся|тися|ся|теся)|[в|у]знай|з'ясуй[те])`
 const REMIND_VERB = `(нагад${ATY}|напомни)`
 const AND = '(і|й|та|и)'
 const PRONOUN = '(йому|їй|їм|його|її|їх|(у|в) (нього|неї|них))'
@@ -66,6 +66,11 @@ export const UKRAINIAN_PHRASES: CommandPhrases = {
       `(з'єдн${ATY}|зв'яж(и|іть)) [мене] (з|із|зі)|(зв'яжись|зв'яжися|зв'язатися|поговорити) (з|із|зі)`,
       { features: CALL },
     ],
+    // The colloquial infinitive equals the third person, so it needs a modal.
+    [
+      '([мені] (треба|надо|нада)|можеш|[я] хочу) (подзвонить|позвонить|набрать)',
+      { features: CALL },
+    ],
     ['фейстайм(ни|ніть|нути)', { features: FACETIME }],
     [
       `${WRITE}|пиши|черкн(и|іть)|відпові(дай|ж|сти)|дай відповідь`,
@@ -74,6 +79,7 @@ export const UKRAINIAN_PHRASES: CommandPhrases = {
     ['(есемес|смс)ни', { features: { ...MESSAGE, messenger: 'messages' } }],
     [TELL_VERB, { features: TELL, allowsBodyFirst: true }],
     [`(привіт|побаж)${ATY}`, { features: TELL }],
+    ['розкаж(и|іть)|розказати', { features: TELL, needsObject: true, allowsBodyFirst: true }],
     [ASK_VERB, { features: ASK }],
     [REMIND_VERB, { features: REMIND }],
     ['(дай|дайте|дати) знати', { features: TELL }],
@@ -87,10 +93,12 @@ export const UKRAINIAN_PHRASES: CommandPhrases = {
       { features: {}, needsObject: true },
     ],
   ]),
+  nonCommands: createPhraseSet('текст|виклик'),
   verbConnectors: createPhraseSet(AND),
   objectPrefixes: createPhraseSet(
     'нов(е|ий|ого|у)|коротк(е|ий|ого|у)|так(е|ий|ого|у)|текстове|телефонний|швидкий'
   ),
+  indefiniteArticles: null,
   objects: new PhraseTable<Features>([
     ['дзвінок|виклик|звонок', CALL],
     ['аудіо(дзвінок|виклик)|(аудіо|голосовий) (дзвінок|виклик)', AUDIO_CALL],
@@ -133,6 +141,7 @@ export const UKRAINIAN_PHRASES: CommandPhrases = {
       { numberLabel: 'work' },
     ],
   ]),
+  unambiguousLabels: createPhraseSet(`на (${MOBILE}|${HOME}|${WORK}) номер`),
   bareLabels: new PhraseTable<Features>([
     [MOBILE, { numberLabel: 'mobile' }],
     [HOME, { numberLabel: 'home' }],
@@ -141,7 +150,7 @@ export const UKRAINIAN_PHRASES: CommandPhrases = {
   ]),
   recipientPrepositions: createPhraseSet('до|для|в|у|на|з|із|зі'),
   dativePrepositions: createPhraseSet('для'),
-  hasDativeCase: true,
+  dativePattern: /(?:[іїу]|(?<![аяую])ю|ій)$/,
   determiners: createPhraseSet(
     'мо(їй|єму|го|ю|єї|їм|єю|їх|йому|ій|єй)|наш(ій|ому|ого|у|ої|им|ою)|сво(їй|єму)'
   ),
@@ -162,18 +171,19 @@ export const UKRAINIAN_PHRASES: CommandPhrases = {
   ]),
   clauseLinkers: new PhraseTable<Features>([['запитай|спитай', ASK]]),
   complementizers: new PhraseTable([
-    ['[про те] (що|шо|што|что)', true],
+    ['[про те] (що|шо|што|что)', 'complementizer'],
+    ['ну (що|шо) (там|ти|ви|ж|як)', 'literal'],
     [
       '(що|шо) [ти|ви] [там|зараз|сьогодні] (робиш|робите|поробляєш|думаєш|скажеш|хочеш|плануєш|будеш|робитимеш)',
-      false,
+      'interrogative',
     ],
     [
       '(що|шо) [тобі|вам|мені] (купити|взяти|привезти|принести|приготувати|робити|подарувати)',
-      false,
+      'interrogative',
     ],
     [
-      '(що|шо) ([у тебе|в тебе] (нового|новенького)|сталося|сталось|трапилося|трапилось|там (з|із|по|у тебе|в тебе)|з тобою|по планах|за|ж)',
-      false,
+      '(що|шо) ([у тебе|в тебе] (нового|новенького)|сталося|сталось|трапилося|трапилось|там (з|із|по|у тебе|в тебе)|з тобою|по планах|це за|ж)',
+      'interrogative',
     ],
   ]),
   bodyPlaceholders: createPhraseSet('це'),
@@ -181,7 +191,8 @@ export const UKRAINIAN_PHRASES: CommandPhrases = {
     `[${AND}] (відправ[те]|надішли|надішліть|скинь|пошли) [це|його|повідомлення]`
   ),
   correctionMarkers: new PhraseTable([
-    ['ні|нє|ой|стоп|стій|вибач[те]|краще|хоча|[по|за]чекай|тобто', 'weak'],
+    ['ні|нє|ой|вибач[те]|тобто', 'weak'],
+    ['стоп|стій|краще|хоча|[по|за]чекай', 'interjection'],
     [
       '(хоча|ой|а|та|стоп) (ні|нє)|ні (стоп|стій|краще|почекай|зачекай|чекай)|вірніше|точніше|[я] (маю|мав|мала) на увазі|тоїсть',
       'strong',

@@ -1,0 +1,45 @@
+import type { CommandHead } from './command-head.ts'
+import { findIndexInRange, listIndexes, type Utterance } from './utterance.ts'
+import { isNameLike } from './word-classes.ts'
+
+const MAX_CANCELLATION_WORDS = 8
+
+/** True when the speaker withdrew the command: "call Mom, no wait, cancel that". */
+export function isCancelled(utterance: Utterance, head: CommandHead): boolean {
+  return head.features.action === 'message'
+    ? isMessageCancelled(utterance, head.end)
+    : isCallCancelled(utterance, head.end)
+}
+
+function isMessageCancelled({ words, lexicon }: Utterance, nameStart: number): boolean {
+  const firstIndex = Math.max(nameStart, words.length - MAX_CANCELLATION_WORDS)
+  return listIndexes(firstIndex, words.length).some(
+    (index) =>
+      lexicon.messageCancellations.match(words, index)?.end === words.length &&
+      !lexicon.verbConnectors.has(words, index - 1)
+  )
+}
+
+function isCallCancelled(utterance: Utterance, nameStart: number): boolean {
+  const { words, lexicon } = utterance
+  // "To" or "and" starts the purpose of the call: "to cancel", "and say that I don't know".
+  const purposeStart =
+    findIndexInRange(nameStart, words.length, (index) =>
+      lexicon.verbConnectors.has(words, index)
+    ) ?? words.length
+
+  return listIndexes(nameStart + 1, words.length).some((index) => {
+    const negatesCall = index < purposeStart || lexicon.correctionMarkers.has(words, index - 1)
+    const cancellation = lexicon.callCancellations.match(words, index)
+    switch (cancellation?.value) {
+      case 'withdrawal':
+        return index !== purposeStart + 1
+      case 'negation':
+        return negatesCall
+      case 'ambiguous':
+        return negatesCall && !isNameLike(utterance, cancellation.end)
+      default:
+        return negatesCall && index === words.length - 1 && lexicon.negations.has(words, index)
+    }
+  })
+}
