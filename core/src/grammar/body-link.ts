@@ -1,7 +1,7 @@
 import type { Features } from './lexicon/types.ts'
 import { matchChannel, matchObject } from './modifiers.ts'
 import { hasAnyPhrase, type Match } from './phrase-table.ts'
-import { hasPauseBefore, isSentenceStart, type Utterance } from './utterance.ts'
+import { isSentenceStart, type Utterance } from './utterance.ts'
 import { isPossessive, isPredicateStart } from './word-classes.ts'
 
 /** The words between a name and the body: "on Viber and tell her that". */

@@ -4,7 +4,7 @@ import { matchChannel, matchObject } from './modifiers.ts'
 import type { Match } from './phrase-table.ts'
 import { matchSpokenTarget } from './spoken-target.ts'
 import type { CommandParse } from './types.ts'
-import { joinWords, listIndexes, type Utterance } from './utterance.ts'
+import { hasPauseBefore, joinWords, listIndexes, type Utterance } from './utterance.ts'
 import { isCapitalized, isPersonWord, isPossessive } from './word-classes.ts'
 
 export const MAX_NAME_WORDS = 6

@@ -13,6 +13,9 @@ export interface Token {
 const TOKEN_PATTERN =
   /(?:\+(?=\d))?[\p{L}\p{N}](?:[\p{L}\p{N}\p{M}]|['_@&.-](?=[\p{L}\p{N}])|(?<=\d)[,:/](?=\d))*|\S/gu
 
+// NFC takes quadratic time on a run of combining marks. Unicode's stream-safe limit is 30.
+const EXCESS_MARKS_PATTERN = /(\p{M}{30})\p{M}+/gu
+
 /**
  * Returns `transcript` in NFC with straight apostrophes and single spaces. Control characters,
  * invisible formatting marks and lone surrogates are removed. Idempotent.
@@ -21,6 +24,7 @@ export function normalizeTranscript(transcript: string): string {
   return transcript
     .replace(/[\p{Cs}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(EXCESS_MARKS_PATTERN, '$1')
     .normalize('NFC')
     .replace(/[‘’ʼ`´]/g, "'")
     .trim()

@@ -172,7 +172,7 @@ export const ENGLISH_PHRASES: CommandPhrases = {
     [`(and ask|asking) ${PRONOUN}`, ASK],
     [`(and remind|reminding) ${PRONOUN}`, REMIND],
   ]),
-  sendLinkers: new PhraseTable<Features>([
+  sendLinkers: new PhraseTable<Features | null>([
     ['to say|it should say', QUOTATIVE],
     ['to say (hi|hello|bye|goodbye|thanks|thank you|sorry|happy birthday) to', null],
     [
