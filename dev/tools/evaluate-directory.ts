@@ -1,8 +1,7 @@
-import { buildContactIndex } from '@sayso/core/contacts'
 import { readdirSync } from 'node:fs'
 import { join } from 'node:path'
 import { readCaseFile } from './case-files'
-import { understandCommand, type Understanding } from './understand-command'
+import { createPhoneContext, understandCommand, type Understanding } from './understand-command'
 
 export interface Tally {
   passCount: number
@@ -29,9 +28,9 @@ export async function evaluateDirectory(directory: string): Promise<Evaluation> 
   for (const fileName of readdirSync(directory, { recursive: true, encoding: 'utf8' }).sort()) {
     const caseFile = readCaseFile(join(directory, fileName))
     if (!caseFile) continue
-    const index = buildContactIndex(caseFile.cards)
+    const context = createPhoneContext(caseFile.cards, 'ios')
     for (const { input, expected, score } of caseFile.cases) {
-      const actual = await understandCommand(input, { index, isBasic: false, platform: 'ios' })
+      const actual = await understandCommand(input, context)
       const results = Object.entries(score(actual)).filter(([, isPass]) => isPass !== undefined)
       for (const [measure, isPass] of results) {
         const talliesByFile = (evaluation.tallies[measure] ??= {})

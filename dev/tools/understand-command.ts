@@ -1,5 +1,11 @@
 import { LANGUAGES, type Action, type Channel, type Platform } from '@sayso/core/command'
-import type { ContactIndex } from '@sayso/core/contacts'
+import {
+  canAutoRun,
+  createConfirmation,
+  evaluateAcceptance,
+  type ConfirmationContext,
+} from '@sayso/core/confirmation'
+import { buildContactIndex, type ContactCard, type ContactIndex } from '@sayso/core/contacts'
 import { resolveCommand } from '@sayso/core/resolution'
 import { interpretCommand } from '@sayso/server/interpretation'
 import * as v from 'valibot'
@@ -7,12 +13,7 @@ import * as v from 'valibot'
 export const commandInputSchema = v.object({ text: v.string(), language: v.picklist(LANGUAGES) })
 export type CommandInput = v.InferOutput<typeof commandInputSchema>
 
-export interface UnderstandOptions {
-  index: ContactIndex
-  /** Skips the server's interpretation, as when the phone is offline. */
-  isBasic: boolean
-  platform: Platform
-}
+type PhoneContext = ConfirmationContext & { index: ContactIndex }
 
 export interface Understanding {
   action: Action | 'none'
@@ -27,6 +28,7 @@ export interface Understanding {
   url: string | null
 }
 
+const REGION = 'US'
 const NON_COMMAND: Understanding = {
   action: 'none',
   contactQuery: null,
@@ -37,16 +39,41 @@ const NON_COMMAND: Understanding = {
   url: null,
 }
 
-/** Runs one transcript through the server's interpretation and the app's Confirm model. */
+/** Returns the state of a phone that has `cards`, default settings and no history. */
+export function createPhoneContext(cards: ContactCard[], platform: Platform): PhoneContext {
+  return {
+    index: buildContactIndex(cards, REGION),
+    history: [],
+    defaultMessenger: 'messages',
+    platform,
+    region: REGION,
+  }
+}
+
+/**
+ * Runs one transcript through the server's interpretation and the app's Confirm model. `isBasic`
+ * skips the server's part, as when the phone is offline.
+ */
 export async function understandCommand(
   { text: transcript, language }: CommandInput,
-  { index, isBasic }: UnderstandOptions
+  context: PhoneContext,
+  { isBasic = false } = {}
 ): Promise<Understanding> {
   const serverResponse = isBasic ? null : await interpretCommand({ transcript, language })
-  const resolved = resolveCommand({ transcript, language, serverResponse, index, pastChoices: [] })
-  if (!resolved) return NON_COMMAND
+  const input = { transcript, language, serverResponse }
+  const confirmation = createConfirmation(input, context)
+  // `confirmation` has the default messenger applied, so the spoken channel comes from here.
+  const resolved = resolveCommand({ ...input, index: context.index, pastChoices: [] })
+  if (!confirmation || !resolved) return NON_COMMAND
+
   const { action, contactQuery, channel, messageText } = resolved.command
-  const people = resolved.match.candidates.map(({ person }) => person.id)
-  const sure = action !== 'message' && resolved.match.isSure
-  return { action, contactQuery, channel, messageText, people, sure, url: null }
+  return {
+    action,
+    contactQuery,
+    channel,
+    messageText,
+    people: confirmation.candidates.map(({ contactId }) => contactId),
+    sure: canAutoRun(confirmation, context),
+    url: evaluateAcceptance(confirmation, context).plan?.handoff.url ?? null,
+  }
 }

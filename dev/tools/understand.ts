@@ -1,10 +1,9 @@
-import { buildContactIndex } from '@sayso/core/contacts'
 import { createInterface } from 'node:readline'
 import { parseArgs } from 'node:util'
 import { readContactsFile } from './contacts-file'
 import { parseJsonInput } from './json-input'
 import { runCli } from './run-cli'
-import { commandInputSchema, understandCommand } from './understand-command'
+import { commandInputSchema, createPhoneContext, understandCommand } from './understand-command'
 
 runCli(printUnderstandings)
 
@@ -20,13 +19,14 @@ async function printUnderstandings(): Promise<void> {
   if (platform !== 'ios' && platform !== 'android') {
     throw new Error(`--platform must be "ios" or "android", received "${platform}"`)
   }
-  const index = buildContactIndex(contacts === undefined ? [] : readContactsFile(contacts))
+  const cards = contacts === undefined ? [] : readContactsFile(contacts)
+  const context = createPhoneContext(cards, platform)
 
   let lineNumber = 0
   for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
     lineNumber++
     if (line.trim() === '') continue
     const input = parseJsonInput(commandInputSchema, line, `stdin:${lineNumber}`)
-    console.log(JSON.stringify(await understandCommand(input, { index, isBasic: basic, platform })))
+    console.log(JSON.stringify(await understandCommand(input, context, { isBasic: basic })))
   }
 }
