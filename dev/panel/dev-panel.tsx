@@ -3,6 +3,9 @@ import type { ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
+import { ContactsSection } from './sections/contacts-section'
+import { HandoffLogSection } from './sections/handoff-log-section'
+import { OtherAppsSection } from './sections/other-apps-section'
 import { PhraseSection } from './sections/phrase-section'
 import { RecognizerSection } from './sections/recognizer-section'
 import { DeviceSection } from './sections/device-section'
@@ -21,7 +24,10 @@ export function DevPanel({ onClose }: { onClose?(): void }): ReactNode {
       </View>
       <ScrollView keyboardShouldPersistTaps="handled">
         <PhraseSection />
+        <HandoffLogSection />
         <RecognizerSection />
+        <ContactsSection />
+        <OtherAppsSection />
         <DeviceSection />
       </ScrollView>
     </View>

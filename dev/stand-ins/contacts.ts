@@ -1,20 +1,32 @@
 import type { ContactCard } from '@sayso/core/contacts'
 import type { Contacts, ContactsPermission } from '@/ports/contacts'
+import { simulateReturnToApp } from './app-lifecycle'
 import { createControlStore } from './control-store'
 import { SAMPLE_CARDS } from './sample-cards'
 
 interface ContactsControls {
   permission: ContactsPermission
   /** The answer to the permission dialog while `permission` is `undetermined`. */
-  dialogAnswer: 'granted' | 'denied'
+  dialogAnswer: Exclude<ContactsPermission, 'undetermined'>
+  readResult: 'succeeds' | 'fails'
   /** Null selects the sample address book. */
   cards: ContactCard[] | null
+  /** How many cards, counted from the first, are readable while `permission` is `limited`. */
+  sharedCardCount: number
 }
 
 export const contactsControls = createControlStore<ContactsControls>('contacts', {
   permission: 'undetermined',
   dialogAnswer: 'granted',
+  readResult: 'succeeds',
   cards: null,
+  sharedCardCount: 2,
+})
+
+// On a phone, an answered permission changes only in system settings.
+contactsControls.subscribe(({ permission }, previous) => {
+  if (permission !== previous.permission && previous.permission !== 'undetermined')
+    simulateReturnToApp()
 })
 
 export const fakeContacts: Contacts = {
@@ -24,7 +36,17 @@ export const fakeContacts: Contacts = {
     if (permission === 'undetermined') contactsControls.setState({ permission: dialogAnswer })
     return contactsControls.getState().permission
   },
-  readCards: async () => contactsControls.getState().cards ?? SAMPLE_CARDS,
-  presentAccessPicker: async () => contactsControls.setState({ permission: 'granted' }),
+  async readCards() {
+    const { permission, readResult, sharedCardCount } = contactsControls.getState()
+    if (readResult === 'fails') throw new Error('The contacts stand-in has readResult=fails')
+    return permission === 'limited' ? getAllCards().slice(0, sharedCardCount) : getAllCards()
+  },
+  async presentAccessPicker() {
+    contactsControls.setState({ sharedCardCount: getAllCards().length })
+  },
   onChange: (listener) => contactsControls.subscribe(listener),
+}
+
+function getAllCards(): ContactCard[] {
+  return contactsControls.getState().cards ?? SAMPLE_CARDS
 }

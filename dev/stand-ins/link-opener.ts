@@ -4,6 +4,9 @@ import { createControlStore } from './control-store'
 
 interface LinkControls {
   platform: Platform
+  /** A URL scheme that no installed app handles, or `none`. */
+  missingScheme: string
+  openResult: 'succeeds' | 'fails'
   /** Oldest first. */
   openedUrls: string[]
   copiedText: string | null
@@ -11,17 +14,26 @@ interface LinkControls {
 
 export const linkControls = createControlStore<LinkControls>('links', {
   platform: 'ios',
+  missingScheme: 'none',
+  openResult: 'succeeds',
   openedUrls: [],
   copiedText: null,
 })
 
 export const fakeLinkOpener: LinkOpener = {
   getPlatform: () => linkControls.getState().platform,
-  canOpenUrl: async () => true,
-  openUrl: async (url) => recordUrl(url),
-  composeSms: async (recipient, text) => recordUrl(`smsto:${recipient} sms_body=${text}`),
+  canOpenUrl: async (url) => !url.startsWith(`${linkControls.getState().missingScheme}:`),
+  openUrl,
+  composeSms: (recipient, text) => openUrl(`smsto:${recipient} sms_body=${text}`),
   copyText: async (text) => linkControls.setState({ copiedText: text }),
   openSystemSettings: async () => recordUrl('app-settings:'),
+}
+
+async function openUrl(url: string): Promise<void> {
+  if (linkControls.getState().openResult === 'fails') {
+    throw new Error('The link stand-in has openResult=fails')
+  }
+  recordUrl(url)
 }
 
 function recordUrl(url: string): void {

@@ -1,6 +1,8 @@
-import { MAX_MESSAGE_LENGTH } from '../command/index.ts'
+import { MAX_MESSAGE_LENGTH, type Channel } from '../command/index.ts'
+import type { Target } from '../contacts/index.ts'
 import {
   buildHandoff,
+  getPrimaryTargetKind,
   parseAddress,
   supportsPlatform,
   supportsTarget,
@@ -10,14 +12,11 @@ import {
 import { findSavedTarget, isSpokenLabelMissing } from './recipient.ts'
 import type { CompletedCommand, Confirmation, ConfirmationContext } from './types.ts'
 
-/** Why a command cannot be accepted as it stands. */
-export type Blocker =
-  | 'no-recipient'
-  | 'unsupported-platform'
-  | 'no-target'
-  | 'invalid-target'
-  | 'empty-text'
-  | 'text-too-long'
+/** Why a command cannot be accepted, and which field the user has to change. */
+type Blocker =
+  | { field: 'channel'; code: 'not-installed' | 'calls-unavailable' | 'facetime-unavailable' }
+  | { field: 'target'; code: `${'no' | 'invalid'}-${Target['kind']}` }
+  | { field: 'text'; code: 'empty-text' | 'text-too-long' }
 
 export interface HandoffPlan {
   handoff: Handoff
@@ -26,26 +25,31 @@ export interface HandoffPlan {
   command: CompletedCommand
 }
 
-export type Acceptance = { plan: HandoffPlan; blocker: null } | { plan: null; blocker: Blocker }
+type Acceptance = { plan: HandoffPlan; blocker: null } | { plan: null; blocker: Blocker }
 
 /** Returns what accepting would open, or why accepting is not possible. */
 export function evaluateAcceptance(
   confirmation: Confirmation,
-  { platform, region }: ConfirmationContext
+  { platform, region, unavailableChannels = [] }: ConfirmationContext
 ): Acceptance {
   const { action, channel, contactQuery, isAudioOnly, recipient, spokenText } = confirmation
-  if (!recipient) return { plan: null, blocker: 'no-recipient' }
-  if (!supportsPlatform(channel, platform)) return { plan: null, blocker: 'unsupported-platform' }
+  if (!supportsPlatform(channel, platform) || unavailableChannels.includes(channel)) {
+    return blockAcceptance(createChannelBlocker(channel))
+  }
 
-  const { target } = recipient
-  if (!target || !supportsTarget(channel, target)) return { plan: null, blocker: 'no-target' }
+  const target = recipient?.target
+  if (!target || !supportsTarget(channel, target)) {
+    return blockAcceptance({ field: 'target', code: `no-${getPrimaryTargetKind(channel)}` })
+  }
   const address = parseAddress(target, region)
-  if (!address) return { plan: null, blocker: 'invalid-target' }
+  if (!address) return blockAcceptance({ field: 'target', code: `invalid-${target.kind}` })
 
   const messageText = action === 'message' ? confirmation.messageText : null
   const text = messageText ?? ''
-  if (messageText?.trim() === '') return { plan: null, blocker: 'empty-text' }
-  if (text.length > MAX_MESSAGE_LENGTH) return { plan: null, blocker: 'text-too-long' }
+  if (messageText?.trim() === '') return blockAcceptance({ field: 'text', code: 'empty-text' })
+  if (text.length > MAX_MESSAGE_LENGTH) {
+    return blockAcceptance({ field: 'text', code: 'text-too-long' })
+  }
 
   const e164 = confirmation.usesChatPicker ? null : address.e164
   const handoff = buildHandoff({
@@ -82,6 +86,19 @@ export function canAutoRun(confirmation: Confirmation, context: ConfirmationCont
 }
 
 /** No link starts a call in a messenger, so accepting only opens the chat. */
-export function isMessengerCall({ action, channel }: Confirmation): boolean {
+export function isMessengerCall({
+  action,
+  channel,
+}: Pick<Confirmation, 'action' | 'channel'>): boolean {
   return action === 'call' && channel !== 'phone'
+}
+
+function createChannelBlocker(channel: Channel): Blocker {
+  if (channel === 'phone') return { field: 'channel', code: 'calls-unavailable' }
+  if (channel === 'facetime') return { field: 'channel', code: 'facetime-unavailable' }
+  return { field: 'channel', code: 'not-installed' }
+}
+
+function blockAcceptance(blocker: Blocker): Acceptance {
+  return { plan: null, blocker }
 }

@@ -25,11 +25,13 @@ export function createConfirmation(
   const { command, match, numberLabel, spokenTarget } = resolved
   const candidates = sortCandidates(match.candidates, numberLabel, context)
   const messageText = command.messageText ?? ''
+  const exactText = resolved.exactText ?? messageText
+  const isRephrased = exactText.toLowerCase() !== messageText.toLowerCase()
   const confirmation: Confirmation = {
     spokenText: transcript,
     parse: { language, serverResponse },
     isBasicParsing: command.source === 'local',
-    action: command.action,
+    action: resolved.callMessenger && command.action === 'facetime' ? 'call' : command.action,
     channel: resolveChannel(resolved, context.defaultMessenger),
     isAudioOnly: resolved.isAudioOnly,
     contactQuery: command.contactQuery,
@@ -40,8 +42,7 @@ export function createConfirmation(
     usesChatPicker: false,
     recipientInput: '',
     messageText,
-    suggestedText: messageText,
-    exactText: resolved.exactText ?? messageText,
+    textVersions: isRephrased ? { exact: exactText, rephrased: messageText } : null,
   }
 
   if (spokenTarget)
@@ -74,8 +75,7 @@ export function createRepeatConfirmation(command: CompletedCommand): Confirmatio
     usesChatPicker: false,
     recipientInput: '',
     messageText,
-    suggestedText: messageText,
-    exactText: messageText,
+    textVersions: null,
   }
 }
 

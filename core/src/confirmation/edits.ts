@@ -1,10 +1,15 @@
-import type { Messenger } from '../command/index.ts'
+import type { Action, Channel, Messenger } from '../command/index.ts'
 import type { Person, Target } from '../contacts/index.ts'
 import { supportsTarget } from '../handoff/index.ts'
 import { findDefaultTarget } from './ordering.ts'
 import { findRecipientPerson } from './recipient.ts'
 import { formatTarget } from './targets.ts'
 import type { Confirmation, ConfirmationContext } from './types.ts'
+
+const CALL_CHANNEL_ACTIONS: Partial<Record<Channel, Action>> = {
+  phone: 'call',
+  facetime: 'facetime',
+}
 
 export function selectPerson(
   confirmation: Confirmation,
@@ -46,13 +51,13 @@ export function selectTarget(
   }
 }
 
-/** Also replaces a target that `channel` does not support. `phone` turns the command into a call. */
+/** Also replaces a target that `channel` does not support. */
 export function selectChannel(
   confirmation: Confirmation,
-  channel: Messenger | 'phone',
+  channel: Channel,
   context: ConfirmationContext
 ): Confirmation {
-  const action = channel === 'phone' ? 'call' : confirmation.action
+  const action = CALL_CHANNEL_ACTIONS[channel] ?? confirmation.action
   const updated: Confirmation = {
     ...confirmation,
     action,
@@ -64,6 +69,15 @@ export function selectChannel(
   if (target && supportsTarget(channel, target)) return updated
   const person = findRecipientPerson(confirmation, context)
   return person ? selectPerson(updated, person, context) : updated
+}
+
+/** Switches between the exact words and the rephrased text, which keeps the user's edits. */
+export function toggleExactText(confirmation: Confirmation): Confirmation {
+  const { messageText, textVersions } = confirmation
+  if (!textVersions) return confirmation
+  const { exact, rephrased } = textVersions
+  if (messageText === exact) return { ...confirmation, messageText: rephrased }
+  return { ...confirmation, messageText: exact, textVersions: { exact, rephrased: messageText } }
 }
 
 function findMessengerForTarget(target: Target, defaultMessenger: Messenger): Messenger {

@@ -1,16 +1,17 @@
-export {
-  canAutoRun,
-  evaluateAcceptance,
-  isMessengerCall,
-  type Acceptance,
-  type HandoffPlan,
-} from './acceptance.ts'
+export { canAutoRun, evaluateAcceptance, isMessengerCall, type HandoffPlan } from './acceptance.ts'
 export {
   createConfirmation,
   createRepeatConfirmation,
   refreshConfirmation,
 } from './create-confirmation.ts'
-export { selectChannel, selectManualTarget, selectPerson, selectTarget } from './edits.ts'
+export {
+  selectChannel,
+  selectManualTarget,
+  selectPerson,
+  selectTarget,
+  toggleExactText,
+} from './edits.ts'
+export { findFallbackChannel, getRemainingStep } from './guidance.ts'
 export { findDefaultTarget } from './ordering.ts'
 export {
   isSpokenLabelMissing,
@@ -22,6 +23,7 @@ export {
 export { formatTarget } from './targets.ts'
 export {
   confirmationSchema,
+  type CommandDetails,
   type Confirmation,
   type ConfirmationContext,
   type Recipient,

@@ -2,7 +2,7 @@ import type { NumberLabel } from '../command/index.ts'
 import type { Candidate, Person, Target } from '../contacts/index.ts'
 import { supportsTarget } from '../handoff/index.ts'
 import { hasLabel, hasValue, isFaxOrPager } from './targets.ts'
-import type { Confirmation, ConfirmationContext } from './types.ts'
+import type { CommandDetails, ConfirmationContext } from './types.ts'
 
 /** Orders by spoken label, then by last use. Ties keep the matcher's order. */
 export function sortCandidates(
@@ -19,7 +19,7 @@ export function sortCandidates(
 /** Puts numbers before e-mail addresses, and orders each by spoken label, last use, then mobile. */
 export function sortTargets(
   person: Person,
-  { action, numberLabel }: Confirmation,
+  { action, numberLabel }: CommandDetails,
   { history, region }: ConfirmationContext
 ): Target[] {
   // Only the same action counts, so that a call to a landline does not send the next message there.
@@ -39,11 +39,11 @@ export function sortTargets(
 /** Returns the first of the person's targets that the channel supports. */
 export function findDefaultTarget(
   person: Person,
-  confirmation: Confirmation,
+  details: CommandDetails,
   context: ConfirmationContext
 ): Target | null {
-  const targets = sortTargets(person, confirmation, context)
-  return targets.find((target) => supportsTarget(confirmation.channel, target)) ?? null
+  const targets = sortTargets(person, details, context)
+  return targets.find((target) => supportsTarget(details.channel, target)) ?? null
 }
 
 /** Returns 0 when no item matches, and a higher score for a match nearer the start. */

@@ -8,13 +8,13 @@ import {
 import { parseAddress, supportsTarget } from '../handoff/index.ts'
 import { sortTargets } from './ordering.ts'
 import { createTarget, hasLabel, hasValue } from './targets.ts'
-import type { Confirmation, ConfirmationContext } from './types.ts'
+import type { CommandDetails, ConfirmationContext } from './types.ts'
 
 const MAX_SEARCH_RESULTS = 20
 
 /** Returns the search results while `recipientInput` has text, and otherwise the spoken matches. */
 export function listCandidates(
-  { candidates, recipientInput }: Confirmation,
+  { candidates, recipientInput }: CommandDetails,
   { index }: ConfirmationContext
 ): Candidate[] {
   if (!index) return []
@@ -30,36 +30,37 @@ export function listCandidates(
 
 /** Returns `recipientInput` as a target, or null when the command cannot be sent to it. */
 export function parseRecipientInput(
-  confirmation: Confirmation,
+  details: CommandDetails,
   { region }: ConfirmationContext
 ): Target | null {
-  const target = createTarget(confirmation.recipientInput)
-  return parseAddress(target, region) && isSelectable(target, confirmation) ? target : null
+  const target = createTarget(details.recipientInput)
+  return parseAddress(target, region) && isSelectable(target, details) ? target : null
 }
 
-/** Returns the rows of the target picker. They include a selected target that no card has. */
-export function listTargets(confirmation: Confirmation, context: ConfirmationContext): Target[] {
-  const person = findRecipientPerson(confirmation, context)
-  const targets = person ? sortTargets(person, confirmation, context) : []
-  const selectedTarget = confirmation.recipient?.target
-  if (selectedTarget && !findSavedTarget(confirmation, context)) targets.unshift(selectedTarget)
-  return targets.filter((target) => isSelectable(target, confirmation))
+/** Returns a contact's rows in the target picker. They include a selected target that is stale. */
+export function listTargets(details: CommandDetails, context: ConfirmationContext): Target[] {
+  if (!details.recipient?.contactId) return []
+  const person = findRecipientPerson(details, context)
+  const targets = person ? sortTargets(person, details, context) : []
+  const selectedTarget = details.recipient.target
+  if (selectedTarget && !findSavedTarget(details, context)) targets.unshift(selectedTarget)
+  return targets.filter((target) => isSelectable(target, details))
 }
 
 /** True when the selected target came from a contact who no longer has it, or who was deleted. */
-export function isTargetStale(confirmation: Confirmation, context: ConfirmationContext): boolean {
-  const { recipient } = confirmation
+export function isTargetStale(details: CommandDetails, context: ConfirmationContext): boolean {
+  const { recipient } = details
   if (!context.index || !recipient?.contactId || !recipient.target) return false
-  return findSavedTarget(confirmation, context) === null
+  return findSavedTarget(details, context) === null
 }
 
 /** True when a label was spoken ("at work") and no target that the channel supports has it. */
 export function isSpokenLabelMissing(
-  confirmation: Confirmation,
+  details: CommandDetails,
   context: ConfirmationContext
 ): boolean {
-  const { channel, numberLabel } = confirmation
-  const person = findRecipientPerson(confirmation, context)
+  const { channel, numberLabel } = details
+  const person = findRecipientPerson(details, context)
   if (!person || numberLabel === null) return false
   return !person.targets.some(
     (target) => supportsTarget(channel, target) && hasLabel(target, numberLabel)
@@ -68,24 +69,24 @@ export function isSpokenLabelMissing(
 
 /** Returns the address book's current entry for the selected target. */
 export function findSavedTarget(
-  confirmation: Confirmation,
+  details: CommandDetails,
   context: ConfirmationContext
 ): Target | null {
-  const person = findRecipientPerson(confirmation, context)
-  return person && findSelectedTarget(person, confirmation, context)
+  const person = findRecipientPerson(details, context)
+  return person && findSelectedTarget(person, details, context)
 }
 
 /** Android can reassign ids after a sync, so two of id, name and target have to match. */
 export function findRecipientPerson(
-  confirmation: Confirmation,
+  details: CommandDetails,
   context: ConfirmationContext
 ): Person | null {
-  const { recipient } = confirmation
+  const { recipient } = details
   const { index } = context
   if (!index || !recipient?.contactId) return null
   const hasName = (person: Person): boolean => person.displayName === recipient.displayName
   const hasTarget = (person: Person): boolean =>
-    findSelectedTarget(person, confirmation, context) !== null
+    findSelectedTarget(person, details, context) !== null
 
   const personWithId = getPersonById(index, recipient.contactId)
   if (personWithId && (hasName(personWithId) || hasTarget(personWithId))) return personWithId
@@ -95,7 +96,7 @@ export function findRecipientPerson(
 
 function findSelectedTarget(
   person: Person,
-  { recipient }: Confirmation,
+  { recipient }: CommandDetails,
   { region }: ConfirmationContext
 ): Target | null {
   const value = recipient?.target?.value
@@ -104,6 +105,6 @@ function findSelectedTarget(
 }
 
 /** A message accepts every target, because selecting one can switch the messenger. */
-function isSelectable(target: Target, { action, channel }: Confirmation): boolean {
+function isSelectable(target: Target, { action, channel }: CommandDetails): boolean {
   return action === 'message' || supportsTarget(channel, target)
 }

@@ -59,11 +59,13 @@ export const confirmationSchema = v.object({
   /** The content of the field for searching contacts or typing a number. */
   recipientInput: v.string(),
   messageText: v.string(),
-  /** The two unedited versions of `messageText`. They differ when the text was rephrased. */
-  suggestedText: v.string(),
-  exactText: v.string(),
+  /** The two versions that `messageText` can switch between. Null when it was not rephrased. */
+  textVersions: v.nullable(v.object({ exact: v.string(), rephrased: v.string() })),
 })
 export type Confirmation = v.InferOutput<typeof confirmationSchema>
+
+/** The part that does not change while the user types the message. */
+export type CommandDetails = Omit<Confirmation, 'messageText'>
 
 /** The fields of a history entry that describe the command. */
 export interface CompletedCommand {
@@ -88,4 +90,6 @@ export interface ConfirmationContext {
   platform: Platform
   /** The ISO 3166-1 alpha-2 code that applies to numbers without a country code. */
   region: string
+  /** The channels whose links the device is known not to open. */
+  unavailableChannels?: readonly Channel[]
 }

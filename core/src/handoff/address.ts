@@ -11,7 +11,7 @@ const DIAL_STRING = /^\+?\d{3,17}$/
 const EMAIL_ADDRESS = /^[^\s@,;]+@[^\s@,;.]+(?:\.[^\s@,;.]+)+$/
 
 /** Returns null when `target` cannot be handed off. `region` applies to a national number. */
-export function parseAddress(target: Omit<Target, 'label'>, region: string): Address | null {
+export function parseAddress(target: Target, region: string): Address | null {
   const value = target.value.trim()
   return target.kind === 'phone' ? parsePhoneAddress(value, region) : parseEmailAddress(value)
 }

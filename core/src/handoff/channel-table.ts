@@ -15,7 +15,7 @@ import type { Handoff, HandoffRequest } from './types.ts'
 interface ChannelDefinition {
   /** Every scheme that `buildLink` can produce. */
   schemes: string[]
-  targetKinds: Target['kind'][]
+  targetKinds: [primary: Target['kind'], ...others: Target['kind'][]]
   requiredPlatform?: Platform
   buildLink(request: HandoffRequest): Handoff
 }
@@ -50,11 +50,16 @@ export function buildProbeUrl(channel: Channel, platform: Platform): string {
   return buildHandoff({ channel, platform, address, text: '', isAudioOnly: false }).url
 }
 
+/** Returns the kind of target to ask the user for. */
+export function getPrimaryTargetKind(channel: Channel): Target['kind'] {
+  return CHANNEL_TABLE[channel].targetKinds[0]
+}
+
 export function supportsPlatform(channel: Channel, platform: Platform): boolean {
   const { requiredPlatform = platform } = CHANNEL_TABLE[channel]
   return requiredPlatform === platform
 }
 
-export function supportsTarget(channel: Channel, target: Pick<Target, 'kind'>): boolean {
+export function supportsTarget(channel: Channel, target: Target): boolean {
   return CHANNEL_TABLE[channel].targetKinds.includes(target.kind)
 }

@@ -2,6 +2,7 @@ export { parseAddress } from './address.ts'
 export {
   buildHandoff,
   buildProbeUrl,
+  getPrimaryTargetKind,
   HANDOFF_URL_SCHEMES,
   supportsPlatform,
   supportsTarget,

@@ -10,6 +10,8 @@ export interface ContactIndexFlow {
   reloadIndex(): void
   /** Resolves when no load is in progress. */
   waitForIndex(): Promise<void>
+  /** Presents the system picker for sharing more contacts, then reloads. */
+  extendLimitedAccess(): Promise<void>
 }
 
 /** Starts loading at once, so that the index is ready before the first command ends. */
@@ -53,7 +55,11 @@ export function createContactIndexFlow(context: FlowContext): ContactIndexFlow {
   })
   reloadIndex()
 
-  return { reloadIndex, waitForIndex: () => activeLoad }
+  return {
+    reloadIndex,
+    waitForIndex: () => activeLoad,
+    extendLimitedAccess: () => contacts.presentAccessPicker().then(reloadIndex, reloadIndex),
+  }
 }
 
 async function readIndex(context: FlowContext): Promise<ContactIndex> {

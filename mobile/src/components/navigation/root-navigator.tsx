@@ -19,6 +19,7 @@ export function RootNavigator(): ReactNode {
         <StatusBar style={theme.dark ? 'light' : 'dark'} />
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="confirm" options={MODAL_OPTIONS} />
           <Stack.Screen name="permission" options={MODAL_OPTIONS} />
         </Stack>
         <PortalHost />

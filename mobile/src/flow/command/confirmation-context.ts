@@ -13,6 +13,7 @@ export function getConfirmationContext(context: FlowContext): ConfirmationContex
     defaultMessenger: stores.settings.getState().defaultMessenger,
     platform: linkOpener.getPlatform(),
     region: getRegion(context),
+    unavailableChannels: stores.confirmation.getState().unavailableChannels,
   }
 }
 

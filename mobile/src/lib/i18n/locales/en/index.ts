@@ -1,5 +1,6 @@
 export { allowance } from './allowance'
 export { channels } from './channels'
 export { common } from './common'
+export { confirm } from './confirm'
 export { notices } from './notices'
 export { permission } from './permission'

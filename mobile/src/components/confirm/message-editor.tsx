@@ -1,0 +1,51 @@
+import { MAX_MESSAGE_LENGTH } from '@sayso/core/command'
+import { toggleExactText } from '@sayso/core/confirmation'
+import { useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Button } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
+import { Text } from '@/components/ui/text'
+import { TextInput } from '@/components/ui/text-input'
+import { useRuntime } from '@/lib/use-runtime'
+import { useConfirmation } from './use-confirmation'
+
+/** The field has no `maxLength`, which would truncate a longer dictation. */
+export function MessageEditor(): ReactNode {
+  const { t } = useTranslation()
+  const { editConfirmation } = useRuntime().confirmationFlow
+  const { messageText, textVersions } = useConfirmation()
+  const [isFocused, setFocused] = useState(false)
+  const isExact = messageText === textVersions?.exact
+  return (
+    <Card className={isFocused ? 'border-primary' : 'border-input'}>
+      <TextInput
+        multiline
+        variant="message"
+        label={t('confirm.message.field')}
+        placeholder={t('confirm.message.placeholder')}
+        value={messageText}
+        onChangeText={(text) => editConfirmation((current) => ({ ...current, messageText: text }))}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        className="max-h-60 min-h-24 border-0 pb-0 web:outline-none web:[field-sizing:content]"
+      />
+      <View className="min-h-12 flex-row flex-wrap items-center gap-x-3 px-4">
+        {textVersions && (
+          <Button
+            variant="link"
+            size="small"
+            label={t(`confirm.message.${isExact ? 'useRephrased' : 'useExact'}`)}
+            onPress={() => editConfirmation(toggleExactText)}
+          />
+        )}
+        <Text
+          variant="caption"
+          color={messageText.length > MAX_MESSAGE_LENGTH ? 'destructive' : 'muted-foreground'}
+          className="ml-auto">
+          {t('confirm.message.counter', { length: messageText.length, limit: MAX_MESSAGE_LENGTH })}
+        </Text>
+      </View>
+    </Card>
+  )
+}
