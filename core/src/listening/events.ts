@@ -12,7 +12,7 @@ export type ListeningEvent =
   | { type: 'release' }
   | { type: 'press-cancelled' }
   | { type: 'launch-link'; conditions: StartConditions }
-  /** The Cancel button, or the deletion of the draft that is on screen. */
+  /** The Cancel button. */
   | { type: 'cancel' }
   /** The app left the foreground, or Speak lost focus. */
   | { type: 'interrupt' }

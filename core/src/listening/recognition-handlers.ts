@@ -24,6 +24,9 @@ export function handleRecognitionEvent(
   event: RecognitionEvent
 ): void {
   const { recognition } = transition.state
+  // A recognition that starts after its timeout must not leave the microphone open.
+  if (recognition === null && event.type === 'start')
+    transition.effects.push({ type: 'abort-recognition' })
   if (recognition?.id !== recognitionId) return
   if (event.type === 'end') return handleEnd(transition, recognition)
   if (recognition.status === 'closing') return

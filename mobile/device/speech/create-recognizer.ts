@@ -60,7 +60,11 @@ export function createRecognizer(speechModule: SpeechModule, device: DeviceInfo)
     return microphone.status === 'denied' ? 'microphone-denied' : 'speech-denied'
   }
 
-  speechModule.addListener('start', () => activeRequest?.onEvent({ type: 'start' }))
+  speechModule.addListener('start', () => {
+    // On iOS an abort can overtake a slow start. The microphone must not stay open unobserved.
+    if (activeRequest === null) speechModule.abort()
+    else activeRequest.onEvent({ type: 'start' })
+  })
   speechModule.addListener('end', emitEnd)
   speechModule.addListener('error', ({ error }) => emitError(ERROR_CODES[error] ?? 'failed'))
   speechModule.addListener('result', ({ isFinal, results }) => {

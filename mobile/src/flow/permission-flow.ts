@@ -7,6 +7,8 @@ export interface PermissionFlow {
   refreshPermissions(): Promise<void>
   requestSpeechPermission(): Promise<SpeechPermission>
   requestContactsPermission(): Promise<ContactsPermission>
+  /** True while a system permission dialog may be covering the app. */
+  isRequestPending(): boolean
   /** Opens system settings for a denied permission, unless a new request succeeds. */
   recoverPermission(name: 'speech' | 'contacts'): Promise<void>
 }
@@ -14,6 +16,12 @@ export interface PermissionFlow {
 export function createPermissionFlow(context: FlowContext): PermissionFlow {
   const { recognizer, contacts, appLifecycle, linkOpener } = context
   const store = context.stores.permissions
+  let pendingRequestCount = 0
+
+  function trackRequest<Result>(request: Promise<Result>): Promise<Result> {
+    pendingRequestCount += 1
+    return request.finally(() => (pendingRequestCount -= 1))
+  }
 
   async function storeSpeechPermission(
     query: Promise<SpeechPermission>
@@ -39,11 +47,11 @@ export function createPermissionFlow(context: FlowContext): PermissionFlow {
   }
 
   function requestSpeechPermission(): Promise<SpeechPermission> {
-    return storeSpeechPermission(recognizer.requestPermission())
+    return trackRequest(storeSpeechPermission(recognizer.requestPermission()))
   }
 
   function requestContactsPermission(): Promise<ContactsPermission> {
-    return storeContactsPermission(contacts.requestPermission())
+    return trackRequest(storeContactsPermission(contacts.requestPermission()))
   }
 
   async function recoverPermission(name: 'speech' | 'contacts'): Promise<void> {
@@ -63,6 +71,7 @@ export function createPermissionFlow(context: FlowContext): PermissionFlow {
     refreshPermissions,
     requestSpeechPermission,
     requestContactsPermission,
+    isRequestPending: () => pendingRequestCount > 0,
     recoverPermission,
   }
 }

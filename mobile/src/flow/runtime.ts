@@ -8,6 +8,7 @@ import { createConfirmationFlow, type ConfirmationFlow } from './command/confirm
 import { createContactIndexFlow, type ContactIndexFlow } from './contact-index-flow'
 import type { FlowContext } from './flow-context'
 import { createHistoryFlow, type HistoryFlow } from './history-flow'
+import { createListeningFlow, type ListeningFlow } from './listening/listening-flow'
 import { createPermissionFlow, type PermissionFlow } from './permission-flow'
 
 /** The whole app without its screens. */
@@ -18,6 +19,7 @@ export interface Runtime extends FlowContext {
   contactIndexFlow: ContactIndexFlow
   confirmationFlow: ConfirmationFlow
   commandFlow: CommandFlow
+  listeningFlow: ListeningFlow
   historyFlow: HistoryFlow
 }
 
@@ -39,6 +41,13 @@ export async function loadRuntime(services: Adapters & SystemServices): Promise<
     confirmationFlow,
     contactIndexFlow,
   })
+  const listeningFlow = createListeningFlow({
+    ...context,
+    permissionFlow,
+    allowanceFlow,
+    adFlow,
+    commandFlow,
+  })
 
   return {
     ...context,
@@ -48,6 +57,7 @@ export async function loadRuntime(services: Adapters & SystemServices): Promise<
     contactIndexFlow,
     confirmationFlow,
     commandFlow,
+    listeningFlow,
     historyFlow: createHistoryFlow(context),
   }
 }

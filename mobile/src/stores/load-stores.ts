@@ -7,6 +7,12 @@ import { loadDraftStore, type DraftStore } from './draft-store'
 import { loadEntitlementStore, type EntitlementStore } from './entitlement-store'
 import { loadHistoryStore, type HistoryStore } from './history-store'
 import { loadInstallId } from './install-id'
+import {
+  createListeningStore,
+  createVolumeStore,
+  type ListeningStore,
+  type VolumeStore,
+} from './listening-store'
 import { createNoticeStore, type NoticeStore } from './notice-store'
 import { createPermissionStore, type PermissionStore } from './permission-store'
 import { createRecordStorage } from './persistence/record-storage'
@@ -23,6 +29,8 @@ export interface Stores {
   entitlement: EntitlementStore
   adFrequency: AdFrequencyStore
   time: TimeStore
+  listening: ListeningStore
+  volume: VolumeStore
   notice: NoticeStore
   permissions: PermissionStore
   contactIndex: ContactIndexStore
@@ -50,6 +58,8 @@ export async function loadStores(services: Adapters & SystemServices): Promise<S
     entitlement,
     adFrequency,
     time: createTimeStore(services.clock, services.appLifecycle),
+    listening: createListeningStore(),
+    volume: createVolumeStore(),
     notice,
     permissions: createPermissionStore(),
     contactIndex: createContactIndexStore(),

@@ -5,7 +5,12 @@ const NOTICE_DURATION_MS = 5_000
 
 /** Each code is a key of the `notices` translations. */
 export type NoticeCode =
-  StorageFailure | 'adUnavailable' | 'adClosedEarly' | 'historyCleared' | 'repeatNotFound'
+  | StorageFailure
+  | 'transcriptLimitReached'
+  | 'adUnavailable'
+  | 'adClosedEarly'
+  | 'historyCleared'
+  | 'repeatNotFound'
 
 interface NoticeState {
   code: NoticeCode | null

@@ -1,4 +1,5 @@
 export const notices = {
+  transcriptLimitReached: 'Listening stopped: one command can hold up to 10,000 characters.',
   storageReadFailed: 'Some saved data couldn’t be read. The rest is safe.',
   storageWriteFailed:
     'Couldn’t save. Free up space on your phone, or changes will be lost when Sayso closes.',
