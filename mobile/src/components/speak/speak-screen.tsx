@@ -1,18 +1,61 @@
-import type { ReactNode } from 'react'
+import { useFocusEffect } from 'expo-router'
+import { useCallback, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { useStore } from 'zustand'
+import { AdBannerSlot } from '@/components/ads/ad-banner-slot'
+import { AllowanceBadge } from '@/components/allowance/allowance-badge'
 import { PermissionExplainer } from '@/components/permission/permission-explainer'
 import { Screen } from '@/components/screen/screen'
+import { useAllowance } from '@/lib/use-allowance'
+import { useListeningState } from '@/lib/use-listening-state'
 import { useRuntime } from '@/lib/use-runtime'
+import { IdleContent } from './idle-content'
+import { OrbControls } from './orb-controls'
+import { TranscriptView } from './transcript-view'
+import { TypeInsteadButton } from './type-instead-button'
+import { TypingForm } from './typing-form'
+import { IdleCards } from './idle-cards'
 
 export function SpeakScreen(): ReactNode {
   const { t } = useTranslation()
-  const permission = useStore(useRuntime().stores.permissions, (state) => state.speech)
+  const { listeningFlow } = useRuntime()
+  useFocusEffect(useCallback(() => listeningFlow.interruptListening, [listeningFlow]))
   return (
-    <Screen title={t('common.appName')}>
-      {permission !== 'granted' && permission !== 'undetermined' && (
-        <PermissionExplainer reason={permission} />
-      )}
+    <Screen title={t('common.appName')} accessory={<AllowanceBadge />}>
+      <SpeakContent />
     </Screen>
+  )
+}
+
+function SpeakContent(): ReactNode {
+  const orb = useListeningState('orb')
+  const permission = useStore(useRuntime().stores.permissions, (state) => state.speech)
+  const hasCommandsLeft = useAllowance().remainingCount !== 0
+
+  if (orb.status === 'typing') return <TypingForm />
+  if (orb.status === 'idle' && permission !== 'granted' && permission !== 'undetermined') {
+    return (
+      <>
+        <View className="gap-2 px-4">
+          <IdleCards hasCommandsLeft={hasCommandsLeft} isCompact />
+        </View>
+        <PermissionExplainer reason={permission}>
+          {hasCommandsLeft && <TypeInsteadButton />}
+        </PermissionExplainer>
+      </>
+    )
+  }
+  const isIdle = orb.status === 'idle' || orb.status === 'requesting-permission'
+  return (
+    <>
+      {isIdle ? (
+        <IdleContent hasCommandsLeft={hasCommandsLeft} />
+      ) : (
+        <TranscriptView isMuted={orb.status === 'error'} />
+      )}
+      <OrbControls orb={orb} hasCommandsLeft={hasCommandsLeft} />
+      <AdBannerSlot />
+    </>
   )
 }

@@ -2,6 +2,7 @@ export const common = {
   appName: 'Sayso',
   cancel: 'Cancel',
   close: 'Close',
+  quoted: '“{{text}}”',
   tryAgain: 'Try again',
   tabs: { speak: 'Speak', history: 'History', settings: 'Settings' },
   crash: {

@@ -2,6 +2,7 @@ export const common = {
   appName: 'Sayso',
   cancel: 'Скасувати',
   close: 'Закрити',
+  quoted: '«{{text}}»',
   tryAgain: 'Спробувати ще раз',
   tabs: { speak: 'Говорити', history: 'Історія', settings: 'Параметри' },
   crash: {
