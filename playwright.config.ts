@@ -10,6 +10,10 @@ export default defineConfig({
   reporter: 'dot',
   timeout: 90_000,
   expect: { timeout: 10_000 },
+  projects: [
+    { name: 'tests', testMatch: '*.spec.ts' },
+    { name: 'all-states', testMatch: 'screenshots/all-states.ts' },
+  ],
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-US',

@@ -83,9 +83,18 @@ export class AppDriver {
     await this.setControls('recognizer', { phrase, wordIntervalMs: 10 })
     await this.orb.hover()
     await this.page.mouse.down()
-    await expect(this.transcript).toContainText(phrase)
+    await this.waitForTranscript(phrase)
     await expect(this.page.getByText(/Release to finish|Відпустіть/)).toBeVisible()
     await this.page.mouse.up()
+  }
+
+  /** Polls on every frame, unlike `expect`, whose intervals grow to a second. */
+  waitForTranscript(text) {
+    return this.page.waitForFunction(
+      (expected) =>
+        document.querySelector('[data-testid="transcript"]')?.textContent.includes(expected),
+      text.trim().replace(/\s+/g, ' ')
+    )
   }
 
   getButton(name) {
