@@ -7,7 +7,8 @@ export interface NounMention {
   type: 'noun'
   /** Null for a singular noun of unknown gender. */
   gender: Gender | null
-  isAnimate: boolean
+  /** True for a name or a relative. False for a thing, and for an English pet or role noun. */
+  isSalient: boolean
   isSubject: boolean
 }
 
@@ -18,7 +19,7 @@ export interface PronounMention {
   /** An `object` cannot refer to the subject of its own clause; an `oblique` ("with him") can. */
   role: 'subject' | 'object' | 'oblique' | 'possessive' | 'reflexive'
   /** Which earlier nouns it could refer to instead of the recipient. */
-  antecedents: 'any' | 'animate' | 'none'
+  antecedents: 'any' | 'salient' | 'none'
 }
 
 /** The start of a clause, or a subject that is neither a noun nor a third-person pronoun. */
@@ -35,8 +36,8 @@ interface DiscourseState {
   isReported: boolean
   hasSpeaker: boolean
   subject: NounMention | SubjectMention['referent']
-  animateCounts: Record<Gender, number>
-  inanimateCounts: Record<Gender, number>
+  salientCounts: Record<Gender, number>
+  otherCounts: Record<Gender, number>
 }
 
 /**
@@ -46,14 +47,13 @@ interface DiscourseState {
 export function markRecipientPronouns(
   tokens: readonly BodyToken[],
   mentions: readonly Mention[],
-  context: Pick<DiscourseState, 'recipientGender' | 'isReported'>
+  context: Pick<DiscourseState, 'recipientGender' | 'isReported' | 'subject'>
 ): BodyToken[] {
   const state: DiscourseState = {
     ...context,
     hasSpeaker: false,
-    subject: 'unknown',
-    animateCounts: { masculine: 0, feminine: 0, plural: 0 },
-    inanimateCounts: { masculine: 0, feminine: 0, plural: 0 },
+    salientCounts: { masculine: 0, feminine: 0, plural: 0 },
+    otherCounts: { masculine: 0, feminine: 0, plural: 0 },
   }
   const recipientIndexes = new Set<number>()
   for (const mention of mentions) {
@@ -80,7 +80,7 @@ function refersToRecipient(state: DiscourseState, pronoun: PronounMention): bool
   const { gender, role, antecedents } = pronoun
   const { subject } = state
   if (!listGenders(state.recipientGender).includes(gender)) return false
-  if (!state.isReported && (role === 'subject' || !state.hasSpeaker)) return false
+  if (!state.isReported && !impliesReportedSpeech(state, pronoun)) return false
   if (subject === 'recipient' && role === 'reflexive') return true
   if (subject === 'recipient' && role === 'object') return false
   if (antecedents === 'none') return true
@@ -90,20 +90,25 @@ function refersToRecipient(state: DiscourseState, pronoun: PronounMention): bool
     role === 'object' &&
     typeof subject === 'object' &&
     listGenders(subject.gender).includes(gender) &&
-    (subject.isAnimate || antecedents === 'any')
-  const inanimateCount = antecedents === 'any' ? state.inanimateCounts[gender] : 0
-  return state.animateCounts[gender] + inanimateCount === (excludesSubject ? 1 : 0)
+    (subject.isSalient || antecedents === 'any')
+  const otherCount = antecedents === 'any' ? state.otherCounts[gender] : 0
+  return state.salientCounts[gender] + otherCount === (excludesSubject ? 1 : 0)
 }
 
-/** An unmarked pronoun denotes a person unless an inanimate noun accounts for it. */
+/** "I'll call him" and "his package came" are reports. "He said yes" and "call him" may be verbatim. */
+function impliesReportedSpeech(state: DiscourseState, { role }: PronounMention): boolean {
+  return role === 'possessive' || (role !== 'subject' && state.hasSpeaker)
+}
+
+/** An unmarked pronoun introduces a salient person unless an earlier noun accounts for it. */
 function describeThirdParty(state: DiscourseState, pronoun: PronounMention): NounMention {
   const { gender, role, antecedents } = pronoun
-  const isAnimate = antecedents !== 'any' || state.inanimateCounts[gender] === 0
-  return { type: 'noun', gender, isAnimate, isSubject: role === 'subject' }
+  const isSalient = antecedents !== 'any' || state.otherCounts[gender] === 0
+  return { type: 'noun', gender, isSalient, isSubject: role === 'subject' }
 }
 
 function addAntecedent(state: DiscourseState, noun: NounMention): void {
-  const counts = noun.isAnimate ? state.animateCounts : state.inanimateCounts
+  const counts = noun.isSalient ? state.salientCounts : state.otherCounts
   for (const gender of listGenders(noun.gender)) counts[gender] += 1
   if (noun.isSubject) state.subject = noun
 }

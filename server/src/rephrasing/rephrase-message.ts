@@ -18,7 +18,7 @@ export function rephraseMessage(input: RephraseInput): string {
 
 /** True when the built-in rules change a word of the body, or leave a pronoun that is unclear. */
 export function isReportedSpeech(input: RephraseInput): boolean {
-  if (isQuotation(input)) return false
+  if (input.body.introducer === 'quotation') return false
   const rules = RULES[input.language]
   const tokens = tokenizeBody(input.body.correctedText)
   const hasSingularPronoun = tokens.some((_token, index) => {
@@ -30,14 +30,14 @@ export function isReportedSpeech(input: RephraseInput): boolean {
 }
 
 function convertBody(bodyTokens: BodyToken[], input: RephraseInput): Segment[] {
-  if (isQuotation(input)) {
+  if (input.body.introducer === 'quotation') {
     return [{ mood: 'statement', tokens: bodyTokens, conjunction: null, isIntroduced: true }]
   }
   const rules = RULES[input.language]
   const { verbClass, introducer } = input.body
   const tokens = addTopicFrame(bodyTokens, input)
   const recipient = rules.describeRecipient(input)
-  const mood = rules.classifyMood(tokens, 0, verbClass)
+  const mood = rules.classifyMood(tokens, 0, input.body)
   const isDirect = rules.addressesRecipient(tokens)
   // "Tell Anna she won" is reported by its wording; "Text Anna she won" may be dictated verbatim.
   const isReported = verbClass !== 'send' || introducer === 'complementizer' || mood !== 'statement'
@@ -46,6 +46,7 @@ function convertBody(bodyTokens: BodyToken[], input: RephraseInput): Segment[] {
   const markedTokens = markRecipientPronouns(tokens, mentions, {
     recipientGender: recipient.gender,
     isReported,
+    subject: mood === 'request' ? 'recipient' : 'unknown',
   })
   const hasSpeechActs = !isDirect && (isReported || markedTokens.some((token) => token.isRecipient))
   const segments = splitSegments(
@@ -66,10 +67,6 @@ function addTopicFrame(tokens: BodyToken[], { body, language }: RephraseInput): 
   )
   if (!topic || body.introducer !== 'none') return tokens
   return [...tokenizeBody(topic.frame), ...tokens.slice(1)]
-}
-
-function isQuotation({ body }: RephraseInput): boolean {
-  return (body.introducer as string) === 'quotation'
 }
 
 function joinWordKeys(tokens: readonly BodyToken[]): string {

@@ -3,6 +3,7 @@ import {
   getKey,
   isSentenceStart,
   isSentenceTerminator,
+  MAX_SCAN_LENGTH,
   type BodyToken,
 } from './tokens.ts'
 
@@ -54,6 +55,10 @@ export function splitSegments(
     if (index >= contentIndex) current.tokens.push(token)
   }
   return segments
+}
+
+export function getRecentKeys(segment: Segment): string[] {
+  return segment.tokens.slice(-MAX_SCAN_LENGTH).map((token) => token.key)
 }
 
 /** Concatenates `segments`, with a capital and a terminator for each sentence that rephrasing made. */

@@ -10,6 +10,7 @@ export interface BodyToken extends Pick<Token, 'text' | 'key' | 'kind'> {
 /** The bound on every scan for context, which keeps rephrasing linear in the length of the body. */
 export const MAX_SCAN_LENGTH = 24
 
+const MAX_PHRASE_LENGTH = 8
 const TITLE_ABBREVIATIONS = createWordSet('mr mrs ms dr prof st vs вул просп пров буд кв м ім')
 const SENTENCE_TERMINATORS = createWordSet('. ! ? …')
 
@@ -66,6 +67,14 @@ export function isSentenceStart(tokens: readonly BodyToken[], index: number): bo
 /** Returns the key at `index`, or an empty string when `index` is out of range. */
 export function getKey(tokens: readonly BodyToken[], index: number): string {
   return index < 0 ? '' : (tokens[index]?.key ?? '')
+}
+
+/** Returns the next few keys from `start`, each followed by a space, for matching a fixed phrase. */
+export function getPhrase(tokens: readonly BodyToken[], start: number): string {
+  return tokens
+    .slice(Math.max(0, start), start + MAX_PHRASE_LENGTH)
+    .map((token) => `${token.key} `)
+    .join('')
 }
 
 /** Returns the first index from `start` whose key fails `isSkipped`, within `MAX_SCAN_LENGTH`. */

@@ -10,6 +10,9 @@ export interface RephraseInput {
   language: Language
 }
 
+/** The reporting verb of a speech act and the word that introduces it. */
+export type ReportingFrame = Pick<MessageBody, 'verbClass' | 'introducer'>
+
 export interface Recipient {
   /** Null when the name could be either. */
   gender: Gender | null
@@ -27,11 +30,7 @@ export interface LanguageRules {
     index: number
   ): Pick<PronounMention, 'gender'> | null
   addressesRecipient(tokens: readonly BodyToken[]): boolean
-  classifyMood(
-    tokens: readonly BodyToken[],
-    index: number,
-    verbClass: MessageBody['verbClass']
-  ): Mood
+  classifyMood(tokens: readonly BodyToken[], index: number, frame: ReportingFrame): Mood
   listMentions(tokens: readonly BodyToken[], firstMood: Mood): Mention[]
   matchBoundary: BoundaryMatcher
   convertSegment(segment: Segment, recipient: Recipient): BodyToken[]

@@ -1,4 +1,4 @@
-import { getKey, replaceWord, skipWhile, type BodyToken } from '../tokens.ts'
+import { createWordSet, getKey, replaceWord, skipWhile, type BodyToken } from '../tokens.ts'
 import {
   AUXILIARIES,
   COORDINATORS,
@@ -25,6 +25,10 @@ const SECOND_PERSON_AUXILIARIES = new Map([
   ['hasnt', "haven't"],
   ['doesnt', "don't"],
 ])
+
+/** Further words that can separate a subject from its verb. */
+const SUBJECT_ADJUNCTS = createWordSet('no longer now sure himself herself')
+const INANIMATE_SUBJECTS = createWordSet('it there that this')
 
 /** Puts each verb whose subject is the recipient's "he" or "she" in the second person. */
 export function convertVerbs(tokens: readonly BodyToken[]): BodyToken[] {
@@ -75,10 +79,15 @@ function findVerbs(tokens: readonly BodyToken[], subjectIndex: number): number[]
   const verbIndex = skipWhile(
     tokens,
     subjectIndex + 1,
-    (key) => isMedialAdverb(key) || /^(?:no|longer|now|sure|himself|herself)$/.test(key)
+    (key) => isMedialAdverb(key) || SUBJECT_ADJUNCTS.has(key)
   )
-  if (isInverted(tokens, subjectIndex, verbIndex)) return [subjectIndex - 1]
-  return [verbIndex, ...findCoordinatedVerbs(tokens, verbIndex, 'VBZ')]
+  const coordinatedIndexes = findCoordinatedVerbs(tokens, verbIndex, 'VBZ')
+  if (!isInverted(tokens, subjectIndex, verbIndex)) return [verbIndex, ...coordinatedIndexes]
+  // After a question, "and is" starts another question: "is he home and is the door locked".
+  return [
+    subjectIndex - 1,
+    ...coordinatedIndexes.filter((index) => !AUXILIARIES.has(getKey(tokens, index))),
+  ]
 }
 
 /** Tells "is he coming" from "the problem is he forgot", where "is" has another subject. */
@@ -89,9 +98,10 @@ function isInverted(
 ): boolean {
   const previousKey = getKey(tokens, subjectIndex - 1)
   if (!AUXILIARIES.has(previousKey)) return false
+  if (isFiniteVerb(tokens, verbIndex)) return false
   if (previousKey !== 'is' && previousKey !== 'was') return true
   const verb = getKey(tokens, verbIndex)
-  if (AUXILIARIES.has(verb) || getPrimaryTag(verb) === 'VBZ') return false
+  if (AUXILIARIES.has(verb)) return false
   const hasNounSubject = [3, 4].some((offset) =>
     DETERMINERS.has(getKey(tokens, subjectIndex - offset))
   )
@@ -102,15 +112,15 @@ function isVerbWithTag(tokens: readonly BodyToken[], index: number, tag: string)
   const key = getKey(tokens, index)
   const nextKey = getKey(tokens, index + 1)
   // "and is it far" starts a question with a subject of its own.
-  if (AUXILIARIES.has(key)) return tag === 'VBZ' && !/^(?:it|there|that|this)$/.test(nextKey)
+  if (AUXILIARIES.has(key)) return tag === 'VBZ' && !INANIMATE_SUBJECTS.has(nextKey)
   if (!hasTag(key, tag)) return false
   if (tag === 'VBD') return !hasTag(key, 'JJ') || !getPrimaryTag(nextKey).startsWith('NN')
-  return (
-    getPrimaryTag(key) === tag ||
-    OBJECT_PRONOUNS.has(nextKey) ||
-    /^(?:a|an|the|my|his|our)$/.test(nextKey) ||
-    hasTag(getKey(tokens, index - 2), 'RB')
-  )
+  // A plural noun ("milk and drinks") has no object, and follows another noun.
+  const followsVerbPhrase =
+    hasTag(getKey(tokens, index - 2), 'RB') || isNominativePronoun(getKey(tokens, index - 3))
+  const hasObject =
+    OBJECT_PRONOUNS.has(nextKey) || (DETERMINERS.has(nextKey) && !INANIMATE_SUBJECTS.has(nextKey))
+  return getPrimaryTag(key) === tag || hasObject || followsVerbPhrase
 }
 
 function isFiniteVerb(tokens: readonly BodyToken[], index: number): boolean {

@@ -3,11 +3,12 @@ import {
   AUXILIARIES,
   DETERMINERS,
   isMedialAdverb,
+  isSubjectPronoun,
   OBJECT_PRONOUNS,
   splitClitic,
   TIME_WORDS,
 } from './function-words.ts'
-import { getPrimaryTag, hasTag } from './lexicon.ts'
+import { getBaseForm, getPrimaryTag, hasTag } from './lexicon.ts'
 
 const CLITIC_EXPANSIONS = new Map([
   ["'m", 'am'],
@@ -40,8 +41,8 @@ export function isAuxiliary(tokens: readonly BodyToken[], index: number): boolea
   if (!AUXILIARIES.has(key)) return false
   if (getKey(tokens, index + 1) === 'not') return true
   const complement = getKey(tokens, skipWhile(tokens, index + 1, isMedialAdverb))
-  if (/^(?:has|have|had)$/.test(key)) return hasTag(complement, 'VBN')
-  return !/^(?:do|does|did)$/.test(key) || /^VBP?$/.test(getPrimaryTag(complement))
+  if (getBaseForm(key) === 'have') return hasTag(complement, 'VBN')
+  return getBaseForm(key) !== 'do' || /^VBP?$/.test(getPrimaryTag(complement))
 }
 
 function isPerfectParticiple(tokens: readonly BodyToken[], index: number): boolean {
@@ -53,7 +54,7 @@ function isPerfectParticiple(tokens: readonly BodyToken[], index: number): boole
   return (
     DETERMINERS.has(object.key) ||
     OBJECT_PRONOUNS.has(object.key) ||
-    (isCapitalized(object) && !object.key.startsWith('i')) ||
+    (isCapitalized(object) && !isSubjectPronoun(object.key)) ||
     (!hasTag(key, 'JJ') && getPrimaryTag(object.key).startsWith('NN'))
   )
 }

@@ -13,7 +13,11 @@ import {
 import { getBaseForm, getPrimaryTag, hasTag } from './lexicon.ts'
 import { isPersonWord } from './people.ts'
 
+/** After a pronoun, these extend the subject: "he and Maria", "you guys". */
+const COMPOUND_SUBJECT_WORDS = createWordSet('and or guys')
+const OTHER_SUBJECTS = createWordSet('there everyone everybody everything')
 const RELATIVE_PRONOUNS = createWordSet('that who which')
+const WH_PRONOUNS = createWordSet('who what which whose')
 const WH_DETERMINERS = createWordSet('what which whose many much')
 const WH_INTENSIFIERS = createWordSet('else exactly')
 /** Nouns that complete a wh-phrase, so that a bare noun after them is the subject. */
@@ -28,14 +32,16 @@ export function findSubjectAfterWhPhrase(
   whIndex: number
 ): number | null {
   let index = skipWhile(tokens, whIndex + 1, (key) => WH_INTENSIFIERS.has(key))
-  if (getKey(tokens, whIndex) === 'how' && isDegreeWord(getKey(tokens, index))) index += 1
+  if (getKey(tokens, whIndex) === 'how' && isDegreeWord(getKey(tokens, index))) {
+    index += getKey(tokens, index + 1) === 'away' ? 2 : 1
+  }
   if (WH_DETERMINERS.has(getKey(tokens, index - 1))) {
     index = skipWhile(tokens, index, (_key, wordIndex) => continuesWhPhrase(tokens, wordIndex))
   }
   const key = getKey(tokens, index)
   if (startsDefiniteSubject(tokens, index)) return index
   if (AUXILIARIES.has(key) || !/^(?:NN|JJ)/.test(getPrimaryTag(key))) return null
-  const canBeSubject = /^(?:who|what|which|whose)$/.test(getKey(tokens, whIndex))
+  const canBeSubject = WH_PRONOUNS.has(getKey(tokens, whIndex))
   return canBeSubject && hasTag(key, 'VBZ', 'VBD') ? null : index
 }
 
@@ -47,7 +53,7 @@ export function findFiniteVerb(tokens: readonly BodyToken[], subjectIndex: numbe
   const subject = getKey(tokens, subjectIndex)
   if (hasVerbClitic(subject)) return subjectIndex
   if (PREPOSITIONS.has(subject) || (isClauseOpener(subject) && subject !== 'that')) return null
-  if (isSubjectPronoun(subject) && !/^(?:and|or|guys)$/.test(getKey(tokens, subjectIndex + 1))) {
+  if (isSubjectPronoun(subject) && !COMPOUND_SUBJECT_WORDS.has(getKey(tokens, subjectIndex + 1))) {
     const index = skipWhile(tokens, subjectIndex + 1, isMedialAdverb)
     return canBeFiniteVerb(getKey(tokens, index)) ? index : null
   }
@@ -104,13 +110,19 @@ function canEndSubject(key: string): boolean {
 
 function agreesWithSubject(verb: string, previousKey: string): boolean {
   if (isInflectedFiniteVerb(verb) || hasTag(verb, 'VBD')) return true
+  if (PREPOSITIONS.has(verb) && verb !== 'like') return false
   const canBePlural =
     hasTag(previousKey, 'NNS') || isMedialAdverb(previousKey) || previousKey === 'i'
   return /^VBP?$/.test(getPrimaryTag(verb)) || (canBePlural && hasTag(verb, 'VB', 'VBP'))
 }
 
 function canBeFiniteVerb(key: string): boolean {
-  return AUXILIARIES.has(key) || isInflectedFiniteVerb(key) || hasTag(key, 'VB', 'VBP', 'VBD')
+  return (
+    AUXILIARIES.has(key) ||
+    key === 'wanna' ||
+    isInflectedFiniteVerb(key) ||
+    hasTag(key, 'VB', 'VBP', 'VBD')
+  )
 }
 
 function isInflectedFiniteVerb(key: string): boolean {
@@ -139,7 +151,7 @@ function startsDefiniteSubject(tokens: readonly BodyToken[], index: number): boo
     isSubjectPronoun(key) ||
     hasVerbClitic(key) ||
     DETERMINERS.has(key) ||
-    /^(?:there|every(?:one|body|thing))$/.test(key) ||
+    OTHER_SUBJECTS.has(key) ||
     isPersonWord(tokens, index)
   )
 }

@@ -2,12 +2,13 @@ import { createWordSet } from '../tokens.ts'
 import { getPrimaryTag } from './lexicon.ts'
 
 export const WH_WORDS = createWordSet('what which who whom whose where when why how')
+export const POLAR_MARKERS = createWordSet('if whether')
 export const COORDINATORS = createWordSet('and but or then')
-export const SUBORDINATORS = createWordSet(`
+const SUBORDINATORS = createWordSet(`
   that if whether because cause so while until till unless although though since once as
   whenever wherever whatever
 `)
-export const SUBJECT_PRONOUNS = createWordSet('i you he she it we they')
+const SUBJECT_PRONOUNS = createWordSet('i you he she it we they')
 export const OBJECT_PRONOUNS = createWordSet(`
   me you him her it us them anything something everything nothing anyone someone everyone
   anybody somebody everybody

@@ -2,12 +2,13 @@ import type { Segment } from '../segments.ts'
 import type { BodyToken } from '../tokens.ts'
 import type { LanguageRules } from '../types.ts'
 import { convertVerbs } from './agreement.ts'
+import { matchBoundary } from './boundaries.ts'
 import { listMentions } from './mentions.ts'
+import { classifyMood } from './mood.ts'
 import { describeRecipient } from './people.ts'
 import { addressesRecipient, convertPronouns, describePronoun } from './pronouns.ts'
 import { convertQuestion } from './questions.ts'
 import { convertRequest } from './requests.ts'
-import { classifyMood, matchBoundary } from './speech-acts.ts'
 
 export const englishRules: LanguageRules = {
   topicFrames: [

@@ -1,14 +1,22 @@
-import type { Gender } from '../coreference.ts'
+import type { Gender, NounMention } from '../coreference.ts'
 import {
   createWordSet,
   getKey,
+  getPhrase,
   isCapitalized,
   isSentenceStart,
+  skipWhile,
   tokenizeBody,
   type BodyToken,
 } from '../tokens.ts'
 import type { Recipient, RephraseInput } from '../types.ts'
-import { AUXILIARIES, DETERMINERS, hasVerbClitic, splitClitic } from './function-words.ts'
+import {
+  AUXILIARIES,
+  DETERMINERS,
+  hasVerbClitic,
+  isMedialAdverb,
+  splitClitic,
+} from './function-words.ts'
 import { getCategories, hasTag, isCommonWord } from './lexicon.ts'
 
 // The lexicon has no gender for kinship words, titles, or names that are also common words.
@@ -29,6 +37,9 @@ const PLURAL_RECIPIENTS = createWordSet('parents grandparents folks kids neighbo
 const OTHER_ANIMATE_NOUNS = createWordSet(`
   cousin kid roommate neighbour nurse coach client vet dentist babysitter buddy dog puppy cat kitten
 `)
+const HOLIDAYS = createWordSet('christmas thanksgiving easter halloween hanukkah eid diwali')
+/** Heads of compounds such as "dentist appointment", which introduce no person. */
+const COMPOUND_HEADS = createWordSet('appointment office visit food shower day note')
 const LOCATIVE_PREPOSITIONS = createWordSet('at in on near via')
 
 export function describeRecipient({ contactQuery }: RephraseInput): Recipient {
@@ -39,41 +50,86 @@ export function describeRecipient({ contactQuery }: RephraseInput): Recipient {
   return { gender: getWordGender(head), isPlural: false }
 }
 
-export function getWordGender(key: string): Gender | null {
-  if (UNISEX_NAMES.has(key)) return null
-  const categories = getCategories(key)
-  if (MASCULINE_NOUNS.has(key) || MASCULINE_NAMES.has(key)) return 'masculine'
-  if (FEMININE_NOUNS.has(key) || FEMININE_NAMES.has(key)) return 'feminine'
-  if (categories.includes('MaleName')) return 'masculine'
-  return categories.includes('FemaleName') ? 'feminine' : null
+/** Returns the person whose name or noun starts at `index`. "Aunt Linda" is one mention. */
+export function createPersonMention(
+  tokens: readonly BodyToken[],
+  index: number
+): NounMention | null {
+  if (!isPersonWord(tokens, index) || continuesName(tokens, index)) return null
+  const end = skipWhile(tokens, index + 1, (_key, wordIndex) => continuesName(tokens, wordIndex))
+  if (COMPOUND_HEADS.has(getKey(tokens, end)) || getPhrase(tokens, index - 2).startsWith('at the '))
+    return null
+
+  const keys = tokens.slice(index, end).map(({ key }) => splitClitic(key).host)
+  const gender = keys.map(getWordGender).find((value) => value !== null) ?? null
+  return {
+    type: 'noun',
+    gender,
+    isSalient: gender !== null || !keys.every(isRoleNoun),
+    isSubject: isSingularVerb(getKey(tokens, skipWhile(tokens, end, isMedialAdverb))),
+  }
 }
 
 /** True when the token at `index` is a name or a noun that "he" or "she" could refer to. */
 export function isPersonWord(tokens: readonly BodyToken[], index: number): boolean {
   const token = tokens[index]
-  if (token?.kind !== 'word' || token.key === 'i' || hasVerbClitic(token.key)) return false
+  if (
+    token?.kind !== 'word' ||
+    token.key === 'i' ||
+    hasVerbClitic(token.key) ||
+    HOLIDAYS.has(token.key)
+  )
+    return false
   const key = splitClitic(token.key).host
-  const categories = getCategories(key)
   if (MASCULINE_NOUNS.has(key) || FEMININE_NOUNS.has(key)) return true
-  if (OTHER_ANIMATE_NOUNS.has(key)) return true
-  if (categories.includes('Actor')) {
-    const isNoun = !hasTag(key, 'VB') || DETERMINERS.has(getKey(tokens, index - 1))
-    return isNoun && !categories.includes('Plural')
-  }
+  if (isRoleNoun(key)) return !hasTag(key, 'VB') || DETERMINERS.has(getKey(tokens, index - 1))
 
   const hasNameCapital = isCapitalized(token) && !isSentenceStart(tokens, index)
-  const nextKey = getKey(tokens, index + 1)
-  const precedesVerb = AUXILIARIES.has(nextKey) || hasTag(nextKey, 'VBD', 'VBZ')
-  if (getWordGender(key) || categories.some((tag) => tag.endsWith('Name') || tag === 'Person')) {
-    if (!isCommonWord(key) || hasNameCapital) return true
-    return precedesVerb && !hasTag(nextKey, 'VB')
-      ? !hasModifier(tokens, index)
-      : isCapitalized(token) && precedesVerb
+  if (isListedName(key)) {
+    // "mark" and "bill" are names in lower case only where they are the subject.
+    const isSubject =
+      isSingularVerb(getKey(tokens, index + 1)) && !hasTag(getKey(tokens, index + 1), 'VBP')
+    return !isCommonWord(key) || hasNameCapital || (isSubject && !hasModifier(tokens, index))
   }
   // A word that no lexicon lists is taken for a name, unless its context suggests a thing or place.
-  if (categories.length > 0 || isCommonWord(key) || AUXILIARIES.has(key)) return false
-  const isCommonNoun = hasTag(`${key}s`, 'NNS', 'VBZ') || hasTag(key, 'NNS', 'RB')
-  return (hasNameCapital || !isCommonNoun) && !hasModifier(tokens, index)
+  const isListed = getCategories(key).length > 0 || isCommonWord(key) || AUXILIARIES.has(key)
+  const isRareNoun = hasTag(`${key}s`, 'NNS', 'VBZ') || hasTag(key, 'NNS', 'RB')
+  return !isListed && (hasNameCapital || !isRareNoun) && !hasModifier(tokens, index)
+}
+
+function getWordGender(key: string): Gender | null {
+  if (UNISEX_NAMES.has(key)) return null
+  if (MASCULINE_NOUNS.has(key) || MASCULINE_NAMES.has(key)) return 'masculine'
+  if (FEMININE_NOUNS.has(key) || FEMININE_NAMES.has(key)) return 'feminine'
+  const categories = getCategories(key)
+  if (categories.includes('MaleName')) return 'masculine'
+  return categories.includes('FemaleName') ? 'feminine' : null
+}
+
+function isListedName(key: string): boolean {
+  return (
+    getWordGender(key) !== null ||
+    getCategories(key).some((tag) => tag.endsWith('Name') || tag === 'Person')
+  )
+}
+
+function isRoleNoun(key: string): boolean {
+  const categories = getCategories(key)
+  return (
+    OTHER_ANIMATE_NOUNS.has(key) || (categories.includes('Actor') && !categories.includes('Plural'))
+  )
+}
+
+function continuesName(tokens: readonly BodyToken[], index: number): boolean {
+  return (
+    isPersonWord(tokens, index) &&
+    isPersonWord(tokens, index - 1) &&
+    !getKey(tokens, index - 1).endsWith("'s")
+  )
+}
+
+function isSingularVerb(key: string): boolean {
+  return AUXILIARIES.has(key) || hasTag(key, 'VBD', 'VBZ')
 }
 
 function hasModifier(tokens: readonly BodyToken[], index: number): boolean {

@@ -26,7 +26,11 @@ const PERCEPTION_VERBS = createWordSet('see hear watch have')
 const TRANSPORT_VERBS = createWordSet('drive take walk bring get send want need welcome')
 const DEICTIC_ADJECTIVES = createWordSet('next last first')
 const TIME_NOUNS = createWordSet('week weekend month year night time thing summer winter')
-const ADVERBIAL_NOUNS = createWordSet('lots loads tons anyway everyday goodbye goodnight hello hi')
+const DURATION_NOUNS = createWordSet('times minutes hours days')
+const EVENT_NOUNS = createWordSet('meeting appointment class lesson shift flight')
+const ADVERBIAL_NOUNS = createWordSet(
+  'lots loads tons anyway everyday downtown uptown waiting goodbye goodnight hello hi'
+)
 
 /** Tells possessive "her" ("her keys") from object "her" ("call her") at `index`. */
 export function isPossessiveHer(tokens: readonly BodyToken[], index: number): boolean {
@@ -37,7 +41,7 @@ export function isPossessiveHer(tokens: readonly BodyToken[], index: number): bo
 
   const verb = getBaseForm(previousKey)
   const afterNextKey = getKey(tokens, index + 2)
-  if (next.key === 'own') return true
+  if (next.key === 'own' || (next.key.endsWith('day') && EVENT_NOUNS.has(afterNextKey))) return true
   if (next.key === 'home') return !TRANSPORT_VERBS.has(verb) || isNoun(afterNextKey)
   if (next.key === 'back')
     return PREPOSITIONS.has(previousKey) || verb === 'hurt' || isNoun(afterNextKey)
@@ -45,9 +49,9 @@ export function isPossessiveHer(tokens: readonly BodyToken[], index: number): bo
   if (CAUSATIVE_VERBS.has(verb) && hasTag(next.key, 'VB') && next.key !== 'bed') return false
   if (PERCEPTION_VERBS.has(verb) && getPrimaryTag(next.key) === 'VB') return false
   if (BENEFACTIVE_VERBS.has(verb) && GIFT_NOUNS.has(next.key)) return false
-  if (DITRANSITIVE_VERBS.has(verb)) return hasSecondComplement(tokens, index)
+  if (DITRANSITIVE_VERBS.has(verb)) return hasSecondComplement(tokens, index, verb)
   if (next.kind !== 'word' || getPrimaryTag(next.key) === 'CD') {
-    return PREPOSITIONS.has(previousKey) && !/^(?:times|minutes|hours|days)$/.test(afterNextKey)
+    return PREPOSITIONS.has(previousKey) && !DURATION_NOUNS.has(afterNextKey)
   }
   return startsNounPhrase(tokens, index + 1)
 }
@@ -68,12 +72,17 @@ function canGovernObject(tokens: readonly BodyToken[], index: number): boolean {
 }
 
 /** "give her sister a ride" and "give her keys to Tom" have a complement after the noun. */
-function hasSecondComplement(tokens: readonly BodyToken[], index: number): boolean {
+function hasSecondComplement(tokens: readonly BodyToken[], index: number, verb: string): boolean {
   const noun = tokens[index + 1]
   if (!noun || !isNoun(noun.key) || isCapitalized(noun) || GIFT_NOUNS.has(noun.key)) return false
   const key = getKey(tokens, index + 2)
-  if (/^(?:tell|told|remind)/.test(getKey(tokens, index - 1))) return !AUXILIARIES.has(key)
-  return DETERMINERS.has(key) || (key === 'to' && !hasTag(getKey(tokens, index + 3), 'VB'))
+  // In "tell her dinner is ready" the noun is the subject of a clause.
+  if (verb === 'tell' || verb === 'remind') return !AUXILIARIES.has(key)
+  return (
+    DETERMINERS.has(key) ||
+    key === 'back' ||
+    (key === 'to' && !hasTag(getKey(tokens, index + 3), 'VB'))
+  )
 }
 
 function isNounModifier(key: string): boolean {

@@ -30,6 +30,10 @@ const THIRD_PERSON_PRONOUNS = new Map<string, PronounFeatures & { secondPerson: 
   ['themselves', { gender: 'plural', role: 'reflexive', secondPerson: 'yourselves' }],
 ])
 const SECOND_PERSON_PRONOUNS = createWordSet('you your yours yourself yourselves u ya')
+/** After these prepositions a plain pronoun can refer to the subject: "he took it with him". */
+const LOCATIVE_PREPOSITIONS = createWordSet('with on behind near beside around of')
+/** Words after which "his" often stands for a whole noun phrase: "can I borrow his for a day". */
+const ELLIPSIS_GOVERNORS = createWordSet("is it's are was were be not all of than use take borrow")
 const FINAL_ADVERBS = createWordSet('too anyway forever')
 
 /** Returns the features of the third-person pronoun at `index`, or null for any other token. */
@@ -41,14 +45,17 @@ export function describePronoun(
   if (key === 'her' && isPossessiveHer(tokens, index)) {
     return { gender: 'feminine', role: 'possessive' }
   }
-  return THIRD_PERSON_PRONOUNS.get(splitClitic(key).host) ?? null
+  const entry = THIRD_PERSON_PRONOUNS.get(splitClitic(key).host)
+  if (!entry) return null
+  const isOblique = entry.role === 'object' && LOCATIVE_PREPOSITIONS.has(getKey(tokens, index - 1))
+  return { gender: entry.gender, role: isOblique ? 'oblique' : entry.role }
 }
 
-/** True when `tokens` already call the recipient "you". "Thank you" also occurs in reports. */
+/** True when `tokens` already call the recipient "you".  */
 export function addressesRecipient(tokens: readonly BodyToken[]): boolean {
   return tokens.some(
     ({ key }, index) =>
-      SECOND_PERSON_PRONOUNS.has(splitClitic(key).host) && getKey(tokens, index - 1) !== 'thank'
+      SECOND_PERSON_PRONOUNS.has(splitClitic(key).host) && !isCourtesyFormula(tokens, index)
   )
 }
 
@@ -57,6 +64,14 @@ export function convertPronouns(tokens: readonly BodyToken[]): BodyToken[] {
   return tokens.map((token, index) =>
     token.isRecipient ? replaceWord(token, getSecondPersonForm(tokens, index)) : token
   )
+}
+
+/** "Thank you" and a closing "see you" or "love you" also occur in reported speech. */
+function isCourtesyFormula(tokens: readonly BodyToken[], index: number): boolean {
+  const verb = getKey(tokens, index - 1)
+  const startsClause =
+    tokens[index - 2]?.kind === 'punctuation' || getKey(tokens, index - 2) === 'and'
+  return verb === 'thank' || (startsClause && (verb === 'see' || verb === 'love'))
 }
 
 function getSecondPersonForm(tokens: readonly BodyToken[], index: number): string {
@@ -71,9 +86,7 @@ function isIndependentPossessive(tokens: readonly BodyToken[], index: number): b
   const next = tokens[index + 1]
   if (!next || next.kind === 'punctuation') return true
   if (TIME_WORDS.has(next.key)) return !startsNounPhrase(tokens, index + 2)
-  const canEndPhrase = /^(?:is|are|was|were|be|not|all|of|than|use|take|borrow)$|'/.test(
-    getKey(tokens, index - 1)
-  )
+  const canEndPhrase = ELLIPSIS_GOVERNORS.has(getKey(tokens, index - 1))
   return (
     (canEndPhrase && PREPOSITIONS.has(next.key)) ||
     (AUXILIARIES.has(next.key) && next.key !== 'will') ||

@@ -1,4 +1,5 @@
 import {
+  createWordSet,
   getKey,
   isSentenceTerminator,
   replaceWord,
@@ -9,13 +10,28 @@ import {
 import { findCoordinatedVerbs } from './agreement.ts'
 import { expandClitic, isAuxiliary } from './auxiliaries.ts'
 import { findFiniteVerb, findSubjectAfterWhPhrase } from './clause-structure.ts'
-import { AUXILIARIES, PREPOSITIONS, splitClitic, WH_WORDS } from './function-words.ts'
+import {
+  AUXILIARIES,
+  COORDINATORS,
+  isSubjectPronoun,
+  POLAR_MARKERS,
+  PREPOSITIONS,
+  splitClitic,
+  WH_WORDS,
+} from './function-words.ts'
 import { getBaseForm, hasTag } from './lexicon.ts'
+
+/** Verbs whose past is spelled like the base form. */
+const UNMARKED_PAST_VERBS = createWordSet(
+  'put set reset read cut let hit hurt quit shut split beat'
+)
+/** Words between a wh-word and its infinitive: "what time to come". */
+const WH_COMPLEMENTS = createWordSet('time much many one')
 
 /** Converts an embedded question to a direct one. A direct question is returned unchanged. */
 export function convertQuestion(tokens: BodyToken[]): BodyToken[] {
   const opener = getKey(tokens, 0)
-  if (opener === 'if' || opener === 'whether') return convertPolarQuestion(tokens)
+  if (POLAR_MARKERS.has(opener)) return convertPolarQuestion(tokens)
   const whIndex = PREPOSITIONS.has(opener) ? 1 : 0
   if (WH_WORDS.has(getKey(tokens, whIndex))) return convertWhQuestion(tokens, whIndex)
   return tokens
@@ -34,7 +50,7 @@ function convertPolarQuestion(tokens: BodyToken[]): BodyToken[] {
 
 function convertWhQuestion(tokens: BodyToken[], whIndex: number): BodyToken[] {
   if (getKey(tokens, whIndex) === 'when' && hasDirectQuestion(tokens)) return tokens
-  const markerIndex = skipWhile(tokens, whIndex + 1, (key) => /^(?:time|much|many|one)$/.test(key))
+  const markerIndex = skipWhile(tokens, whIndex + 1, (key) => WH_COMPLEMENTS.has(key))
   if (getKey(tokens, markerIndex) === 'to' && hasTag(getKey(tokens, markerIndex + 1), 'VB')) {
     return tokens.toSpliced(markerIndex, 1, ...tokenizeBody('should I'))
   }
@@ -63,7 +79,7 @@ function invertClause(clause: BodyToken[]): BodyToken[] | null {
 }
 
 function addDoSupport(clause: BodyToken[], verbIndex: number): BodyToken[] {
-  const auxiliary = chooseDoForm(clause, verbIndex)
+  const auxiliary = chooseDoForm(getKey(clause, verbIndex), getKey(clause, 0))
   const tag = auxiliary === 'did' ? 'VBD' : 'VBZ'
   const verbIndexes = [
     verbIndex,
@@ -77,25 +93,21 @@ function addDoSupport(clause: BodyToken[], verbIndex: number): BodyToken[] {
   ]
 }
 
-function chooseDoForm(clause: readonly BodyToken[], verbIndex: number): 'do' | 'does' | 'did' {
-  const verb = getKey(clause, verbIndex)
+function chooseDoForm(verb: string, subject: string): 'do' | 'does' | 'did' {
   if (getBaseForm(verb) !== verb) return verb.endsWith('s') ? 'does' : 'did'
-  // The past of "put", "set" and "read" is spelled like the base form.
-  return /^(?:put|set|reset|read|cut|let|hit|hurt|quit|shut|split|beat)$/.test(verb) ||
-    (verb === 'cost' && getKey(clause, 0) === 'it')
-    ? 'did'
-    : 'do'
+  return UNMARKED_PAST_VERBS.has(verb) || (verb === 'cost' && subject === 'it') ? 'did' : 'do'
 }
 
 /** True for a conditional clause with its own direct question: "if it rains, will you come". */
 function hasDirectQuestion(tokens: readonly BodyToken[]): boolean {
   const verbIndex = findFiniteVerb(tokens, 1) ?? 0
-  return tokens.some(
-    ({ key }, index) =>
-      index > verbIndex + (splitClitic(getKey(tokens, verbIndex)).clitic ? 1 : 0) &&
-      AUXILIARIES.has(key) &&
-      !/^(?:and|or|but|so|to)$/.test(getKey(tokens, index - 1)) &&
-      !tokens.slice(verbIndex, index).some((token) => token.key === 'and') &&
-      /^(?:you|he|she|we|i)$/.test(getKey(tokens, index + 1))
+  const auxiliaryIndex = skipWhile(
+    tokens,
+    verbIndex + 1,
+    (key) => !AUXILIARIES.has(key) && !COORDINATORS.has(key) && key !== 'to'
+  )
+  const subject = getKey(tokens, auxiliaryIndex + 1)
+  return (
+    AUXILIARIES.has(getKey(tokens, auxiliaryIndex)) && isSubjectPronoun(subject) && subject !== 'it'
   )
 }

@@ -1,13 +1,14 @@
 import type { Mood } from '../segments.ts'
 import { createWordSet, getKey, replaceWord, type BodyToken } from '../tokens.ts'
 import { getAdjectivePlural } from './adjectives.ts'
-import { readVerbForm, type Clause } from './clauses.ts'
+import { hasPreverbalSubject, readVerbForm, type Clause } from './clauses.ts'
+import type { VerbForm } from './conjugation.ts'
 import { isRequestMarker } from './function-words.ts'
-import { createNounMention } from './noun-mentions.ts'
+
 import { getPastPlural, getSecondPerson } from './verbs.ts'
 
 /** Verbs whose subject can only be a person, so that a noun beside them is their object. */
-const COGNITION_VERBS = createWordSet(`
+const PERSONAL_VERBS = createWordSet(`
   хоче захоче зможе знає пам'ятає думає планує збирається встигне встигає любить матиме забере купить
   візьме отримає побачить прочитає закінчить дізнається вирішить знайде принесе привезе
 `)
@@ -15,12 +16,15 @@ const COGNITION_VERBS = createWordSet(`
 const ACTIVITY_VERBS = createWordSet(`
   приїде прийде доїде дійде виїде вийде поїде піде зайде заїде під'їде прилетить їде йде іде приїжджає
   повернеться повертається звільниться прокинеться добереться приземлиться почувається робить спить
-  подзвонить передзвонить встане сяде виїжджатиме виходитиме їхатиме йтиме робитиме
+  подзвонить передзвонить встане сяде виїжджатиме виходитиме їхатиме йтиме робитиме може має
 `)
 const IMPERSONAL_VERBS = createWordSet(`
   здається значить хочеться доведеться вдасться вистачить вистачає бракує подобається болить щастить
   пощастить виходить коштує стосується темніє
 `)
+/** Words that make a clause with "буде" impersonal. */
+const IMPERSONAL_MARKERS = createWordSet('можна треба потрібно зручно йому їй мені нам час')
+const RELATIVE_SUBJECTS = createWordSet('який яка яке які')
 const PERSON_LOCATIONS = createWordSet('вдома удома дома місці поруч роботі')
 
 /**
@@ -54,16 +58,21 @@ export function convertPredicates(
   for (const { start, end, verb } of clauses) {
     for (const [offset, token] of tokens.slice(start, end).entries()) {
       const form = verb?.index === start + offset ? verb.form : null
-      let key: string | null = null
-      if (form === 'thirdSingular' || (form === 'thirdPlural' && isPlural))
-        key = getSecondPerson(token.key, isPlural)
-      else if (isPlural && (form === 'pastMasculine' || form === 'pastFeminine'))
-        key = getPastPlural(token.key)
-      else if (isPlural) key = getAdjectivePlural(token.key)
+      const key = getAgreeingForm(token.key, form, isPlural)
       if (key) converted[start + offset] = replaceWord(token, key)
     }
   }
   return converted
+}
+
+/** Returns null when `key` needs no change. The past and adjectives agree only in number. */
+function getAgreeingForm(key: string, form: VerbForm | null, isPlural: boolean): string | null {
+  if (form === 'thirdSingular') return getSecondPerson(key, isPlural)
+  if (!isPlural) return null
+  if (form === 'thirdPlural') return getSecondPerson(key, isPlural)
+  return form === 'pastMasculine' || form === 'pastFeminine'
+    ? getPastPlural(key)
+    : getAdjectivePlural(key)
 }
 
 function omitsPersonalSubject(
@@ -72,39 +81,26 @@ function omitsPersonalSubject(
   followsRecipientClause: boolean
 ): boolean {
   const { verb, subject, opener } = clause
-  if (!verb || subject === 'other' || /^(?:як[иае].?|які)$/.test(opener) || isRequestMarker(opener))
+  if (!verb || subject === 'other' || RELATIVE_SUBJECTS.has(opener) || isRequestMarker(opener)) {
     return false
+  }
   const key = getKey(tokens, verb.index)
-  if (COGNITION_VERBS.has(key)) return true
-  if (IMPERSONAL_VERBS.has(key)) return false
+  if (PERSONAL_VERBS.has(key)) return true
+  // "якщо вийде" means "if it works out".
+  if (IMPERSONAL_VERBS.has(key) || (key === 'вийде' && opener.startsWith('як'))) return false
   if (key === 'буде') return subject === 'none' && hasPersonalComplement(tokens, clause)
-  if (followsRecipientClause && opener === '')
-    return subject === 'none' || !hasNounBeforeVerb(tokens, clause)
-  return (
-    subject === 'none' &&
-    (ACTIVITY_VERBS.has(key) || verb.form.startsWith('past')) &&
-    (key !== 'вийде' || !/^як/.test(opener))
-  )
+  if (followsRecipientClause && opener === '') return !hasPreverbalSubject(tokens, clause)
+  return subject === 'none' && (ACTIVITY_VERBS.has(key) || verb.form.startsWith('past'))
 }
 
 /** "буде вдома" and "буде їхати" are said of a person; "буде дощ" and "буде зручно" are not. */
 function hasPersonalComplement(tokens: readonly BodyToken[], { start, end }: Clause): boolean {
   const keys = tokens.slice(start, end).map((token) => token.key)
-  if (keys.some((key) => /^(?:можна|треба|йому|їй|мені|нам|час)$|но$/.test(key))) return false
+  if (keys.some((key) => IMPERSONAL_MARKERS.has(key))) return false
   return keys.some(
     (key, offset) =>
       PERSON_LOCATIONS.has(key) ||
       getAdjectivePlural(key) !== null ||
       readVerbForm(tokens, start + offset) === 'infinitive'
   )
-}
-
-/** In a coordinated clause a noun before the verb is its subject: "і автобус чекає". */
-function hasNounBeforeVerb(tokens: readonly BodyToken[], { start, verb }: Clause): boolean {
-  return tokens
-    .slice(start, verb?.index)
-    .some(
-      ({ key }, offset) =>
-        /^(?:це|все|усе)$/.test(key) || createNounMention(tokens, start + offset) !== null
-    )
 }

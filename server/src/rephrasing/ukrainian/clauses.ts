@@ -1,13 +1,16 @@
-import { getKey, isSentenceTerminator, type BodyToken } from '../tokens.ts'
+import { createWordSet, getKey, isSentenceTerminator, type BodyToken } from '../tokens.ts'
+import { getAdjectivePlural } from './adjectives.ts'
 import type { VerbForm } from './conjugation.ts'
 import {
   COORDINATORS,
   isClauseOpener,
+  isInvariableWord,
   isPreposition,
   NOMINATIVE_PRONOUNS,
 } from './function-words.ts'
-import { createNounMention } from './noun-mentions.ts'
+import { createNounMention, followsPreposition } from './noun-mentions.ts'
 import { lookUpNoun, readNominal } from './nouns.ts'
+import { describePronoun } from './pronouns.ts'
 import { getVerbForm } from './verbs.ts'
 
 /** A run of tokens between conjunctions or punctuation, with at most one finite verb. */
@@ -22,6 +25,12 @@ export interface Clause {
   subject: 'recipient' | 'other' | 'possible' | 'none'
 }
 
+/** In ascending order of precedence. */
+const SUBJECTS: Clause['subject'][] = ['none', 'possible', 'other', 'recipient']
+const NEUTER_PRONOUNS = createWordSet('все усе це щось')
+const POSTVERBAL_PRONOUNS = createWordSet('він вона воно вони хтось')
+const PARENTHETICAL_WORDS = createWordSet('будь ласка мабуть напевно звісно здається')
+
 /** Splits `tokens` into clauses, which cover all of them. */
 export function splitClauses(tokens: readonly BodyToken[]): Clause[] {
   let clause = createClause(0)
@@ -29,7 +38,7 @@ export function splitClauses(tokens: readonly BodyToken[]): Clause[] {
   let hasContent = false
   for (const [index, token] of tokens.entries()) {
     const form = readVerbForm(tokens, index)
-    const subject = form ? 'none' : readSubject(tokens, index)
+    const subject = readSubject(tokens, index, form)
     const isConnector = isClauseConnector(tokens, index)
     const hasFiniteVerb = clause.verb !== null && clause.verb.form !== 'infinitive'
     // Unpunctuated speech starts a clause with only a new subject pronoun or a second finite verb.
@@ -46,12 +55,7 @@ export function splitClauses(tokens: readonly BodyToken[]): Clause[] {
     hasContent ||= !isConnector
     if (isConnector && isClauseOpener(token.key)) clause.opener = token.key
     if (form && (!clause.verb || form !== 'infinitive')) clause.verb = { index, form }
-    if (form === 'firstPerson') clause.subject = 'other'
-    else if (
-      subject !== 'none' &&
-      (subject === 'recipient' || /^(?:none|possible)$/.test(clause.subject))
-    )
-      clause.subject = subject
+    if (SUBJECTS.indexOf(subject) > SUBJECTS.indexOf(clause.subject)) clause.subject = subject
   }
   return clauses
 }
@@ -62,9 +66,20 @@ export function readVerbForm(tokens: readonly BodyToken[], index: number): VerbF
   if (isPreposition(getKey(tokens, index - 1)) || getKey(tokens, index + 1) === 'ласка') return null
   const form = getVerbForm(key)
   if (form === null || lookUpNoun(key).length > 0) return null
+  if (key !== 'може') return isInvariableWord(key) ? null : form
   // Before a finite verb "може" means "perhaps".
-  const nextForm = key === 'може' ? getVerbForm(getKey(tokens, index + 1)) : null
+  const nextForm = getVerbForm(getKey(tokens, index + 1))
   return nextForm && nextForm !== 'infinitive' ? null : form
+}
+
+/** True when a possible subject precedes the verb, where it is rarely the object: "і автобус чекає". */
+export function hasPreverbalSubject(
+  tokens: readonly BodyToken[],
+  { start, verb }: Clause
+): boolean {
+  return tokens
+    .slice(start, verb?.index)
+    .some((_token, offset) => readSubject(tokens, start + offset, null) !== 'none')
 }
 
 function createClause(start: number): Clause {
@@ -75,9 +90,7 @@ function isClauseConnector(tokens: readonly BodyToken[], index: number): boolean
   const key = getKey(tokens, index)
   // The commas around a parenthetical word separate no clauses.
   if (key === ',') {
-    return ![-1, 1].some((offset) =>
-      /^(?:будь|ласка|мабуть|напевно|звісно)$/.test(getKey(tokens, index + offset))
-    )
+    return ![-1, 1].some((offset) => PARENTHETICAL_WORDS.has(getKey(tokens, index + offset)))
   }
   return COORDINATORS.has(key) || isClauseOpener(key) || isSentenceTerminator(key)
 }
@@ -85,21 +98,27 @@ function isClauseConnector(tokens: readonly BodyToken[], index: number): boolean
 /** A third-person pronoun can follow its verb ("чи зможе вона"); "я" after a verb starts a clause. */
 function hasOwnSubject(clause: Clause, pronoun: BodyToken): boolean {
   if (clause.subject === 'recipient' || clause.subject === 'other') return true
-  return clause.verb !== null && !/^(?:він|вон.|хтось)$/.test(pronoun.key)
+  return clause.verb !== null && !POSTVERBAL_PRONOUNS.has(pronoun.key)
 }
 
-function readSubject(tokens: readonly BodyToken[], index: number): Clause['subject'] {
+function readSubject(
+  tokens: readonly BodyToken[],
+  index: number,
+  form: VerbForm | null
+): Clause['subject'] {
+  if (form) return form === 'firstPerson' ? 'other' : 'none'
   const key = getKey(tokens, index)
   if (NOMINATIVE_PRONOUNS.has(key)) return tokens[index]?.isRecipient ? 'recipient' : 'other'
-  if (key === 'хто') return 'other'
-  if (/^(?:все|усе|це|щось|всі|усі)$/.test(key)) return 'possible'
-  const noun = /^(?:його|її|йому|їй|нею|ним)$/.test(key) ? null : createNounMention(tokens, index)
-  if (noun?.isSubject) return 'other'
-  const canBeNominative = readNominal(tokens, index).some(
-    (reading) => reading.case === 'nominative'
+  if (key === 'хто' || createNounMention(tokens, index)?.isSubject) return 'other'
+  if (NEUTER_PRONOUNS.has(key)) return 'possible'
+  if (
+    describePronoun(tokens, index) ||
+    followsPreposition(tokens, index) ||
+    getAdjectivePlural(key)
   )
-  const isGoverned = isPreposition(getKey(tokens, index - 1))
-  return canBeNominative && !isGoverned && (noun ? !noun.isAnimate : /[оея]$/.test(key))
-    ? 'possible'
-    : 'none'
+    return 'none'
+  const isNominativeSingular = readNominal(tokens, index).some(
+    (reading) => reading.case === 'nominative' && reading.nounClass !== 'plural'
+  )
+  return isNominativeSingular ? 'possible' : 'none'
 }

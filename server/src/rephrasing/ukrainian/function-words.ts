@@ -11,7 +11,9 @@ export const QUESTION_WORDS = createWordSet(`
 export const PURPOSE_MARKERS = createWordSet('щоб щоби шоб аби')
 /** They introduce a request whose verb is in the third person. */
 export const JUSSIVE_MARKERS = createWordSet('хай нехай')
-export const SPEAKER_PRONOUNS = createWordSet('я ми')
+export const SPEAKER_PRONOUNS = createWordSet('я ми мені нам')
+/** The predicates of clauses that have no subject. */
+export const PREDICATIVES = createWordSet('треба потрібно можна варто слід пора нема немає шкода')
 export const NOMINATIVE_PRONOUNS = createWordSet('я ми ти ви він вона воно вони хтось ніхто')
 
 const SUBORDINATORS = createWordSet('бо якщо якби поки хоча адже щойно ніж раз оскільки ніби то')
@@ -30,6 +32,7 @@ const INVARIABLE_WORDS = createWordSet(`
   гарно тихо голосно обережно уважно спокійно тепло тепліше щиро міцно шалено безмежно нормально легко
   важко радо дарма випадково чомусь досі якраз таки хоч ось от ну головне мене мені мною нас нам нами
   себе собі собою їх їм них ними привіт спасибі особисто заздалегідь найкраще найбільше страшенно
+  здається виявляється значить досить
 `)
 
 const PREPOSITION_CASES = new Map<string, Case[]>([

@@ -2,12 +2,13 @@ import type { Segment } from '../segments.ts'
 import type { BodyToken } from '../tokens.ts'
 import type { LanguageRules, Recipient } from '../types.ts'
 import { convertPredicates, findRecipientClauses } from './agreement.ts'
+import { matchBoundary } from './boundaries.ts'
 import { splitClauses } from './clauses.ts'
 import { listMentions } from './mentions.ts'
+import { classifyMood } from './mood.ts'
 import { describeRecipient } from './people.ts'
 import { addressesRecipient, convertPronouns, describePronoun } from './pronouns.ts'
 import { addRequestFrame, convertRequest, findImperativeClauses } from './requests.ts'
-import { classifyMood, matchBoundary } from './speech-acts.ts'
 
 export const ukrainianRules: LanguageRules = {
   topicFrames: [

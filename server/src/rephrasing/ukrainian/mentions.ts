@@ -1,40 +1,53 @@
 import type { Mention } from '../coreference.ts'
-import type { Mood } from '../segments.ts'
 import { getKey, type BodyToken } from '../tokens.ts'
-import { isClauseOpener, SPEAKER_PRONOUNS } from './function-words.ts'
+import { isReportingVerb } from './boundaries.ts'
+import { COORDINATORS, isClauseOpener, PREDICATIVES, SPEAKER_PRONOUNS } from './function-words.ts'
 import { createNounMention } from './noun-mentions.ts'
 import { describePronoun } from './pronouns.ts'
-import { getReportingClass } from './speech-acts.ts'
 import { getVerbForm } from './verbs.ts'
 
-/** Verbs whose object is a person, so that an earlier inanimate noun is no antecedent. */
-const PERSONAL_VERB =
-  /^(?:люб|коха|цілу|обійма|обніма|суму|скуч|пиша|віта|запрош|запрос|зустрін|підвез|заїд|поговор)/
+// Beside these verbs a pronoun denotes a person, so an earlier inanimate noun is no antecedent.
+const PERSONAL_OBJECT_VERB =
+  /^(?:люб|коха|цілу|обійма|обніма|суму|скуч|пиша|віта|запрош|запрос|зустрін|підвез|набер|поговор)/
+const PERSONAL_SUBJECT_VERB =
+  /^(?:хоч|хоті|забу[влд]|зна[єв]|знала|прос|обіця|каза|забра|забира|спуска|заход|зайти|взят|подзвон|замовл|шука)/
 
 /** Lists the nouns, pronouns and clause starts of `tokens` in order. */
-export function listMentions(tokens: readonly BodyToken[], firstMood: Mood): Mention[] {
-  const mentions: Mention[] =
-    firstMood === 'request' ? [{ type: 'subject', referent: 'recipient' }] : []
-  for (const [index, { key, kind }] of tokens.entries()) {
-    const pronoun = describePronoun(tokens, index)
-    const noun = pronoun ? null : createNounMention(tokens, index)
-    if (pronoun) {
-      const antecedents = hasPersonalVerb(tokens, index) ? 'animate' : pronoun.antecedents
-      mentions.push({ type: 'pronoun', index, ...pronoun, antecedents })
-    } else if (noun) {
-      mentions.push(noun)
-    } else if (SPEAKER_PRONOUNS.has(key) || key === 'мені' || getVerbForm(key) === 'firstPerson') {
-      mentions.push({ type: 'subject', referent: 'speaker' })
-    } else if (
-      index > 0 &&
-      (kind === 'punctuation' || isClauseOpener(key) || getReportingClass(key))
-    ) {
-      mentions.push({ type: 'subject', referent: 'unknown' })
-    }
-  }
-  return mentions
+export function listMentions(tokens: readonly BodyToken[]): Mention[] {
+  return tokens.flatMap((_token, index) => createMention(tokens, index) ?? [])
 }
 
-function hasPersonalVerb(tokens: readonly BodyToken[], index: number): boolean {
-  return [-2, -1, 1, 2].some((offset) => PERSONAL_VERB.test(getKey(tokens, index + offset)))
+function createMention(tokens: readonly BodyToken[], index: number): Mention | null {
+  const key = getKey(tokens, index)
+  const pronoun = describePronoun(tokens, index)
+  if (pronoun) {
+    const verbPattern = pronoun.role === 'subject' ? PERSONAL_SUBJECT_VERB : PERSONAL_OBJECT_VERB
+    const isPerson = [-2, -1, 1, 2].some((offset) =>
+      verbPattern.test(getKey(tokens, index + offset))
+    )
+    return {
+      type: 'pronoun',
+      index,
+      ...pronoun,
+      antecedents: isPerson ? 'salient' : pronoun.antecedents,
+    }
+  }
+  const noun = createNounMention(tokens, index)
+  if (noun) return noun
+  if (SPEAKER_PRONOUNS.has(key) || getVerbForm(key) === 'firstPerson') {
+    return { type: 'subject', referent: 'speaker' }
+  }
+  return index > 0 && startsClause(tokens, index) ? { type: 'subject', referent: 'unknown' } : null
+}
+
+function startsClause(tokens: readonly BodyToken[], index: number): boolean {
+  const key = getKey(tokens, index)
+  // A verb directly after a coordinator shares the previous subject: "зайшов і допоміг йому".
+  if (COORDINATORS.has(key)) return key === 'чи' || getVerbForm(getKey(tokens, index + 1)) === null
+  return (
+    tokens[index]?.kind === 'punctuation' ||
+    isClauseOpener(key) ||
+    PREDICATIVES.has(key) ||
+    isReportingVerb(key)
+  )
 }

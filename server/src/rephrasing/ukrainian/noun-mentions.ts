@@ -1,16 +1,29 @@
 import type { Gender, NounMention } from '../coreference.ts'
-import { createWordSet, getKey, isCapitalized, isSentenceStart, type BodyToken } from '../tokens.ts'
+import {
+  createWordSet,
+  getKey,
+  isCapitalized,
+  isSentenceStart,
+  skipWhile,
+  type BodyToken,
+} from '../tokens.ts'
 import { getAdjectivePlural } from './adjectives.ts'
-import { isPreposition } from './function-words.ts'
+import { isInvariableWord, isPreposition } from './function-words.ts'
 import { lookUpNoun, readNominal } from './nouns.ts'
+import { getVerbForm } from './verbs.ts'
 
 /** Words that look like nouns but that no pronoun refers to. */
 const NON_REFERENTIAL_WORDS = createWordSet(`
-  день тиждень місяць рік вечір ранок ніч годину хвилину раз два один одну кілька пару правда уваги
+  день тиждень місяць рік вечір ранок ніч годину годин хвилину хвилин гривень грн
+  раз два один одну кілька пару правда уваги
   мій моя мою наш наша нашу свій своя свою цей ця цю той ту весь вся всю такий така таку кожен кожну
   молодець п'ять шість сім вісім дев'ять десять
 `)
 
+const LOCATIVE_PREPOSITIONS = createWordSet('у в на до')
+const CONSONANT_ENDING = /[б-джзй-нп-тф-щь]$/
+const OBLIQUE_ENDING = /(?:[уюиії]|ом)$/
+const MODIFIER_ENDING = /(?:[иі]й|ого|ому|ої|[иі]м|її|ою)$/
 const GENDERS: Gender[] = ['masculine', 'feminine', 'plural']
 
 /** Returns the noun at `index` as a possible antecedent, or null when no pronoun would refer to it. */
@@ -41,7 +54,7 @@ export function createNounMention(tokens: readonly BodyToken[], index: number): 
   return {
     type: 'noun',
     gender: secondGender === 'feminine' ? null : gender,
-    isAnimate,
+    isSalient: isAnimate,
     isSubject: isNominative && hasDistinctNominative,
   }
 }
@@ -56,13 +69,15 @@ export function followsPreposition(tokens: readonly BodyToken[], index: number):
 
 function createNameMention(tokens: readonly BodyToken[], index: number): NounMention | null {
   // An unlisted name after a locative preposition is a place: "у Львові".
-  if (/^(?:[ув]|на|до)$/.test(getKey(tokens, index - 1))) return null
+  if (LOCATIVE_PREPOSITIONS.has(getKey(tokens, index - 1))) return null
   const key = getKey(tokens, index)
+  const precedesVerb =
+    getVerbForm(getKey(tokens, skipWhile(tokens, index + 1, isInvariableWord))) !== null
   return {
     type: 'noun',
-    gender: /[б-джзй-нп-тф-щь]$/.test(key) ? 'masculine' : null,
-    isAnimate: true,
-    isSubject: !followsPreposition(tokens, index) && !/[уюи]$|ом$|ові$/.test(key),
+    gender: CONSONANT_ENDING.test(key) ? 'masculine' : null,
+    isSalient: true,
+    isSubject: precedesVerb && !followsPreposition(tokens, index) && !OBLIQUE_ENDING.test(key),
   }
 }
 
@@ -74,5 +89,5 @@ function isName(tokens: readonly BodyToken[], index: number): boolean {
 }
 
 function isModifier(key: string): boolean {
-  return /(?:[иі]й|ого|ому|ої|[иі]м|її|ою)$/.test(key)
+  return MODIFIER_ENDING.test(key)
 }

@@ -28,10 +28,10 @@ function getNameGender(name: string, followsAskVerb: boolean): Gender | null {
   const readings = lookUpNoun(name).filter((reading) => reading.isAnimate)
   const isMasculine = readings.some((reading) => reading.nounClass === 'masculine')
   const isFeminine = readings.some((reading) => reading.nounClass === 'feminine')
-  if (isMasculine && isFeminine) return null
-  if (isFeminine) return 'feminine'
-  // After "спитай", "Богдану" is the accusative of Богдана; after "скажи" it is the dative of Богдан.
-  if (/[ую]$/.test(name)) return followsAskVerb ? null : 'masculine'
-  // An unlisted name in -і may be a feminine dative or indeclinable, like Генрі.
-  return isMasculine || /(?:[оеє]ві|ого)$/.test(name) ? 'masculine' : null
+  if (isFeminine) return isMasculine ? null : 'feminine'
+  // After "скажи" a name in -у is a masculine dative. After "спитай" it is a feminine accusative,
+  // unless the command was "напиши Богдану і спитай".
+  if (/[ую]$/.test(name) && followsAskVerb) return isMasculine ? null : 'feminine'
+  if (isMasculine || /(?:[ую]|[оеє]ві|ого)$/.test(name)) return 'masculine'
+  return /(?:[иії]|ій)$/.test(name) ? 'feminine' : null
 }

@@ -1,6 +1,12 @@
 import { createWordSet, getKey, type BodyToken } from '../tokens.ts'
 import type { NounClass } from './declension.ts'
-import { getGovernedCases, isPreposition, type Case } from './function-words.ts'
+import {
+  getGovernedCases,
+  isPreposition,
+  NOMINATIVE_PRONOUNS,
+  PREDICATIVES,
+  type Case,
+} from './function-words.ts'
 import { lookUpNoun, readNominal, type NounReading } from './nouns.ts'
 import { getVerbForm } from './verbs.ts'
 
@@ -47,10 +53,12 @@ const ADVERBIAL_STARTERS = createWordSet(`
   декілька всім усім сам сама самі перший першим першою востаннє вперше
 `)
 
+const PREDICATE_WINDOW = 6
+
 /** Tells possessive "його" or "її" ("її окуляри") from the object pronoun ("я її люблю"). */
 export function isPossessive(tokens: readonly BodyToken[], index: number): boolean {
   // After a preposition the object pronoun is "нього" or "неї".
-  if (isPreposition(getKey(tokens, index - 1))) return true
+  if (isPreposition(getKey(tokens, index - 1)) || isPredicative(tokens, index)) return true
   if (ADVERBIAL_STARTERS.has(getKey(tokens, index + 1))) return false
   const readings = readPossessedNoun(tokens, index)
   return readings.some(
@@ -64,7 +72,9 @@ export function getPossessiveForm(
   index: number,
   isPlural: boolean
 ): string | null {
-  const readings = readPossessedNoun(tokens, index)
+  const readings = isPredicative(tokens, index)
+    ? readPrecedingNoun(tokens, index)
+    : readPossessedNoun(tokens, index)
   // A form such as "сестри" is more often the singular of a person than the plural.
   const singularPeople = readings.filter(
     ({ isAnimate, nounClass }) => isAnimate && nounClass !== 'plural'
@@ -82,22 +92,60 @@ export function getPossessiveForm(
 
 /** Reads the noun after the pronoun at `index`, passing over an adjective before a listed noun. */
 function readPossessedNoun(tokens: readonly BodyToken[], index: number): NounReading[] {
+  const key = getKey(tokens, index + 1)
   const readings = readNominal(tokens, index + 1)
-  if (readings.length === 0 || lookUpNoun(getKey(tokens, index + 1)).length > 0) return readings
+  if (readings.length === 0 || lookUpNoun(key).length > 0) return readings
+
   const headReadings = lookUpNoun(getKey(tokens, index + 2))
-  if (/(?:ій|ого)$/.test(getKey(tokens, index + 1)) && headReadings.length > 0) return headReadings
+  const governedCases = getGovernedCases(getKey(tokens, index - 1))
+  if (/(?:ій|ого)$/.test(key) && headReadings.length > 0) return headReadings
   // An unlisted word in -о or -е is an adverb unless a noun follows it.
-  if (/[ое]$/.test(getKey(tokens, index + 1)) && !isPreposition(getKey(tokens, index - 1))) {
+  if (/[ое]$/.test(key) && !governedCases) {
     return headReadings.filter((reading) => reading.nounClass === 'neuter')
   }
+  // An object in -а is masculine, since a feminine one would end in -у.
+  if (
+    /[ая]$/.test(key) &&
+    readings[0]?.nounClass === 'feminine' &&
+    (governedCases || followsSubjectAndVerb(tokens, index))
+  ) {
+    return [
+      {
+        nounClass: 'masculine',
+        case: governedCases?.includes('genitive') ? 'genitive' : 'accusative',
+        isAnimate: true,
+      },
+    ]
+  }
   // After "в" or "на" an unlisted word in -і is a locative of unknown gender.
-  const isLocative = getGovernedCases(getKey(tokens, index - 1))?.includes('locative')
-  return isLocative && /[ії]$/.test(getKey(tokens, index + 1)) ? [] : readings
+  return governedCases?.includes('locative') && /[ії]$/.test(key) ? [] : readings
+}
+
+/** True for a final pronoun in a sentence with no verb: "парасолька її". */
+function isPredicative(tokens: readonly BodyToken[], index: number): boolean {
+  if ((tokens[index + 1]?.kind ?? 'punctuation') !== 'punctuation') return false
+  return !tokens
+    .slice(Math.max(0, index - PREDICATE_WINDOW), index)
+    .some(({ key }) => PREDICATIVES.has(key) || getVerbForm(key) !== null)
+}
+
+function readPrecedingNoun(tokens: readonly BodyToken[], index: number): NounReading[] {
+  return tokens
+    .slice(Math.max(0, index - PREDICATE_WINDOW), index)
+    .flatMap(({ key }) => lookUpNoun(key))
+}
+
+function followsSubjectAndVerb(tokens: readonly BodyToken[], index: number): boolean {
+  const form = getVerbForm(getKey(tokens, index - 1))
+  const canAgreeWithFeminine = form === 'pastFeminine' || form === 'thirdSingular'
+  return (
+    form !== null && (!canAgreeWithFeminine || NOMINATIVE_PRONOUNS.has(getKey(tokens, index - 2)))
+  )
 }
 
 function listLikelyCases(tokens: readonly BodyToken[], index: number): readonly Case[] {
   const previousKey = getKey(tokens, index - 1)
-  if (/^нема/.test(previousKey)) return ['genitive']
+  if (previousKey.startsWith('нема')) return ['genitive']
   const directCases: Case[] = getVerbForm(previousKey)
     ? ['accusative', 'nominative']
     : ['nominative', 'accusative']

@@ -32,7 +32,7 @@ const THIRD_PERSON_PRONOUNS = new Map([
   }),
   ...listEntries('йому їй їм', {
     role: 'object',
-    antecedents: 'animate',
+    antecedents: 'salient',
     familiar: 'тобі',
     formal: 'вам',
   }),
@@ -61,7 +61,7 @@ export function describePronoun(
   if (!entry) return null
   const { gender, role, antecedents } = entry
   if (/^(?:його|її|їх)$/.test(getKey(tokens, index)) && isPossessive(tokens, index)) {
-    return { gender, role: 'possessive', antecedents: 'animate' }
+    return { gender, role: 'possessive', antecedents: 'salient' }
   }
   // "у нього" often starts a clause about the previous subject: "Тарас хворіє у нього температура".
   const isPossessor = /^[ув]$/.test(getKey(tokens, index - 1))

@@ -1,6 +1,6 @@
-import { getKey, replaceWord, tokenizeBody, type BodyToken } from '../tokens.ts'
+import { createWordSet, getKey, replaceWord, tokenizeBody, type BodyToken } from '../tokens.ts'
 import type { Recipient } from '../types.ts'
-import { readVerbForm, type Clause } from './clauses.ts'
+import { hasPreverbalSubject, readVerbForm, type Clause } from './clauses.ts'
 import type { VerbForm } from './conjugation.ts'
 import {
   isRequestMarker,
@@ -8,12 +8,13 @@ import {
   NOMINATIVE_PRONOUNS,
   PURPOSE_MARKERS,
 } from './function-words.ts'
-
+import { addressesRecipient } from './pronouns.ts'
 import { analyzeVerb, getImperative } from './verbs.ts'
 
 /** Intransitive verbs: a noun beside one of them is its subject, as in "щоб звіт був готовий". */
-const INTRANSITIVE_VERB =
-  /^(?:бу[влд]|працю|сто[яї]|леж|прийш|прийд|приїх|приїд|пройш|пройд)|с[яь]$/
+const INTRANSITIVE_VERB = /^(?:бу[влд]|працю|сто[яї]|леж|прийш|прийд|приїх|приїд|пройш|пройд)/
+/** With these verbs "хай" makes a wish. */
+const WISH_VERBS = createWordSet('щастить пощастить живе береже')
 
 /**
  * Returns the clauses of a request that become imperatives: the first, and those coordinated with
@@ -24,24 +25,25 @@ export function findImperativeClauses(
   clauses: readonly Clause[],
   recipient: Recipient
 ): Clause[] {
-  const forms = listRequestForms(getKey(tokens, 0), recipient)
+  let forms = listRequestForms(getKey(tokens, 0), recipient)
   const imperativeClauses: Clause[] = []
   let isAmbiguous = false
   for (const clause of clauses) {
-    const hasRequestForm = clause.verb !== null && forms.includes(clause.verb.form)
-    const isSubordinate =
-      clause.opener !== '' && !(clause.start === 0 && isRequestMarker(clause.opener))
+    const { start, opener, verb } = clause
+    const hasRequestForm = verb !== null && forms.includes(verb.form)
     // A comma closes a subordinate clause, so the request resumes after it.
-    if (getKey(tokens, clause.start) === ',' && getKey(tokens, clause.start + 1) === 'і')
-      isAmbiguous = false
-    if (isSubordinate || hasOtherSubject(tokens, clause)) {
-      if (imperativeClauses.length === 0 && !isSubordinate) break
+    if (getKey(tokens, start) === ',' && getKey(tokens, start + 1) === 'і') isAmbiguous = false
+    if (opener !== '' && (start > 0 || !isRequestMarker(opener))) {
       // In "яку взяв і не віддав" the last verb may belong to either clause.
-      isAmbiguous ||= hasRequestForm || !isSubordinate
+      isAmbiguous ||= hasRequestForm && start > 0
+    } else if (hasOtherSubject(tokens, clause)) {
+      if (imperativeClauses.length === 0) break
+      isAmbiguous = true
     } else if (hasRequestForm && !isAmbiguous) {
       imperativeClauses.push(clause)
+      forms = [verb.form]
       // In "перестати пити і курити" the last infinitive may depend on the first.
-      isAmbiguous = clause.verb?.form === 'infinitive' && countInfinitives(tokens, clause) > 1
+      isAmbiguous = verb.form === 'infinitive' && countInfinitives(tokens, clause) > 1
     }
   }
   return imperativeClauses
@@ -78,7 +80,7 @@ export function convertRequest(
 /** Makes a sentence of a request that has no imperative. One with "хай" is a sentence already. */
 export function addRequestFrame(tokens: BodyToken[]): BodyToken[] {
   const opener = getKey(tokens, 0)
-  if (JUSSIVE_MARKERS.has(opener)) return tokens
+  if (JUSSIVE_MARKERS.has(opener) || addressesRecipient(tokens)) return tokens
   return [...tokenizeBody(PURPOSE_MARKERS.has(opener) ? 'прошу,' : 'прошу'), ...tokens]
 }
 
@@ -91,13 +93,13 @@ function listRequestForms(opener: string, { gender, isPlural }: Recipient): Verb
   return forms
 }
 
-function hasOtherSubject(tokens: readonly BodyToken[], { subject, verb }: Clause): boolean {
-  const key = verb ? getKey(tokens, verb.index) : ''
-  return (
-    subject === 'other' ||
-    key.endsWith('щастить') ||
-    (subject === 'possible' && INTRANSITIVE_VERB.test(key))
-  )
+function hasOtherSubject(tokens: readonly BodyToken[], clause: Clause): boolean {
+  const { subject, verb } = clause
+  if (!verb || subject === 'other') return subject === 'other'
+  const key = getKey(tokens, verb.index)
+  if (WISH_VERBS.has(key)) return true
+  if (subject !== 'possible' || verb.form === 'infinitive') return false
+  return INTRANSITIVE_VERB.test(key) || (/с[яь]$/.test(key) && hasPreverbalSubject(tokens, clause))
 }
 
 function countInfinitives(tokens: readonly BodyToken[], { start, end }: Clause): number {

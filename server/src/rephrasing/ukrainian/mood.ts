@@ -1,0 +1,62 @@
+import type { Mood } from '../segments.ts'
+import { createWordSet, getKey, MAX_SCAN_LENGTH, skipWhile, type BodyToken } from '../tokens.ts'
+import type { ReportingFrame } from '../types.ts'
+import { readVerbForm, splitClauses } from './clauses.ts'
+import type { VerbForm } from './conjugation.ts'
+import {
+  isInvariableWord,
+  isPreposition,
+  JUSSIVE_MARKERS,
+  PREDICATIVES,
+  PURPOSE_MARKERS,
+  QUESTION_WORDS,
+} from './function-words.ts'
+
+/** Directly after an infinitive, one of these makes it the subject of a statement: "їхати далеко". */
+const EVALUATIVE_ADVERBS = createWordSet('пізно рано далеко довго важко ніде ніколи нікуди вже ще')
+
+/** Classifies the speech act that starts at `index`. */
+export function classifyMood(
+  tokens: readonly BodyToken[],
+  index: number,
+  frame: ReportingFrame
+): Mood {
+  const key = getKey(tokens, index)
+  const questionKey = isPreposition(key) ? getKey(tokens, index + 1) : key
+  if (key === 'чи' || (frame.verbClass === 'ask' && QUESTION_WORDS.has(questionKey)))
+    return 'question'
+  return isRequest(tokens.slice(index, index + MAX_SCAN_LENGTH), frame) ? 'request' : 'statement'
+}
+
+function isRequest(tokens: readonly BodyToken[], frame: ReportingFrame): boolean {
+  const opener = getKey(tokens, 0)
+  if (JUSSIVE_MARKERS.has(opener))
+    return listVerbForms(tokens).some((form) => form.startsWith('third'))
+  if (PURPOSE_MARKERS.has(opener)) {
+    // With an infinitive, "щоб" starts a purpose clause: "щоб встигнути, треба виїхати".
+    const forms = listVerbForms(tokens)
+    return forms[0] !== 'infinitive' && forms.some((form) => form.startsWith('past'))
+  }
+  return frame.introducer !== 'complementizer' && isInfinitiveRequest(tokens, frame)
+}
+
+function isInfinitiveRequest(tokens: readonly BodyToken[], frame: ReportingFrame): boolean {
+  const verbIndex = skipWhile(tokens, 0, (key) => isInvariableWord(key) || key === ',')
+  if (readVerbForm(tokens, verbIndex) !== 'infinitive') return false
+  const [clause] = splitClauses(tokens)
+  if (clause?.verb?.index !== verbIndex) return false
+  const isQuestion = ['чи', '?'].includes(getKey(tokens, clause.end))
+  const isStatement =
+    tokens.slice(0, clause.end).some(({ key }) => PREDICATIVES.has(key)) ||
+    (frame.verbClass === 'send' && EVALUATIVE_ADVERBS.has(getKey(tokens, verbIndex + 1)))
+  return !isStatement && !(isQuestion && !takesQuestion(getKey(tokens, verbIndex)))
+}
+
+/** In "перевірити чи зачинені двері" the question is the verb's object. */
+function takesQuestion(infinitive: string): boolean {
+  return /^(?:перевір|подив|глян|дізна|спита|запита|уточн|сказа|написа|повідом)/.test(infinitive)
+}
+
+function listVerbForms(tokens: readonly BodyToken[]): VerbForm[] {
+  return splitClauses(tokens).flatMap((clause) => clause.verb?.form ?? [])
+}
