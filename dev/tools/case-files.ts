@@ -132,18 +132,23 @@ function readEverydayCases(path: string): CaseFile {
   return { cards: readContactsFile(join(dirname(path), CONTACTS_FILE_NAME)), cases }
 }
 
-/** One plain call to each card that has a name and a phone number. */
+/** One plain call to each card that has a phone number and a name that no other card has. */
 function createSavedNameCases(path: string): CaseFile {
   const cards = readContactsFile(path)
-  const names = new Set(cards.flatMap(({ name, phones }) => (name && phones?.length ? [name] : [])))
-  const cases = Array.from(names, (name): EvaluationCase => ({
-    input: createCallInput(name, /\p{Script=Cyrillic}/u.test(name) ? 'uk' : 'en'),
-    expected: { name, sure: true },
-    score: (actual) => ({
-      'Auto-run on a plain call to a saved name':
-        actual.sure && cards.some((card) => card.id === actual.people[0] && card.name === name),
-    }),
-  }))
+  const cases = cards.flatMap(({ id, name, phones }): EvaluationCase[] => {
+    if (!name || !phones?.length || cards.some((card) => card.name === name && card.id !== id))
+      return []
+    const language = /\p{Script=Cyrillic}/u.test(name) ? 'uk' : 'en'
+    return [
+      {
+        input: createCallInput(name, language),
+        expected: { people: [id], sure: true },
+        score: (actual) => ({
+          'Auto-run on a plain call to a saved name': actual.sure && actual.people[0] === id,
+        }),
+      },
+    ]
+  })
   return { cards, cases }
 }
 

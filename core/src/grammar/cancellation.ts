@@ -29,17 +29,14 @@ function isCallCancelled(utterance: Utterance, nameStart: number): boolean {
     ) ?? words.length
 
   return listIndexes(nameStart + 1, words.length).some((index) => {
-    const negatesCall = index < purposeStart || lexicon.correctionMarkers.has(words, index - 1)
     const cancellation = lexicon.callCancellations.match(words, index)
-    switch (cancellation?.value) {
-      case 'withdrawal':
-        return index !== purposeStart + 1
-      case 'negation':
-        return negatesCall
-      case 'ambiguous':
-        return negatesCall && !isNameLike(utterance, cancellation.end)
-      default:
-        return negatesCall && index === words.length - 1 && lexicon.negations.has(words, index)
-    }
+    if (!cancellation) return index === words.length - 1 && lexicon.negations.has(words, index)
+    if (cancellation.value === 'withdrawal') return index !== purposeStart + 1
+    if (cancellation.value === 'ambiguous' && isNameLike(utterance, cancellation.end)) return false
+    return (
+      index < purposeStart ||
+      cancellation.end === words.length ||
+      lexicon.correctionMarkers.has(words, index - 1)
+    )
   })
 }

@@ -101,7 +101,7 @@ function continuesName(utterance: Utterance, head: CommandHead, index: number): 
   if (completesName(utterance, index)) return true
   const previousRole = lexicon.roles.match(words, index - 1)?.value
   if (
-    previousRole === 'standalone' ||
+    (previousRole && previousRole !== 'title') ||
     !isNameLike(utterance, index) ||
     isPossessive(utterance, index)
   )

@@ -35,7 +35,10 @@ export function listCommandParses(transcript: string, language: Language): Comma
   const text = normalizeTranscript(transcript)
   for (const candidate of new Set([language, ...LANGUAGES])) {
     const utterance = moveLeadingRecipient(createUtterance(text, candidate))
-    if (matchCommandHead(utterance, 0)) return parseUtterance(utterance, 0)
+    const head = matchCommandHead(utterance, 0)
+    // An app's name is the same in every language, so it is no evidence of another one.
+    if (head && (candidate === language || !head.verb.isUsuallyNoun))
+      return parseUtterance(utterance, 0)
     const trailingCommand = parseTrailingCommand(utterance)
     if (trailingCommand) return [trailingCommand]
   }

@@ -75,7 +75,8 @@ function isPredicate(utterance: Utterance, bodyStart: number, channelStart: numb
   const skippedWords = [lexicon.subjects, lexicon.roles, lexicon.negations, lexicon.adverbs]
   let index = channelStart - 1
   while (index >= bodyStart && !lexicon.copulas.has(words, index)) {
-    if (!hasAnyPhrase(words, index, skippedWords)) return false
+    const isLocation = lexicon.roles.match(words, index)?.value === 'location'
+    if (isLocation || !hasAnyPhrase(words, index, skippedWords)) return false
     index--
   }
   return true

@@ -207,12 +207,12 @@ export const ENGLISH_PHRASES: CommandPhrases = {
   bodyPlaceholders: createPhraseSet('it|this|that'),
   sendInstructions: createPhraseSet('[and] [please] (send [it|that|this|the message]|do it)|and'),
   correctionMarkers: new PhraseTable([
-    ['no|nope|sorry|actually|oops', 'weak'],
-    ['wait|oh|rather|hold on|hang on', 'interjection'],
+    ['[oh] (no|nope|sorry|actually)|oops', 'weak'],
+    ['[oh] wait|rather|hold on|hang on', 'interjection'],
     ['no (one|second)|(actually|sorry) one|no wait (time[s]|either|here|outside)', 'exempt'],
     ['i (mean|meant) (it|that|wow|come on|well)', 'exempt'],
     [
-      'no wait|wait no|no sorry|sorry no|no actually|actually no|i (mean|meant)|or rather|(scratch|make) that|(no|actually) make it|correction|on second (thought|thoughts)',
+      '[oh] (no wait|wait no|no sorry|sorry no|no actually|actually no|i mean|i meant)|or rather|(scratch|make) that|(no|actually) make it|correction|on second (thought|thoughts)',
       'strong',
     ],
   ]),

@@ -41,10 +41,8 @@ export const ENGLISH_WORDS: WordClasses = {
     'mr|mrs|ms|miss|mister|dr|prof|st|rev|sgt|best|big|little|baby|older|younger|oldest|youngest|eldest|great|step|ex|old|new'
   ),
   roles: new PhraseTable([
-    [
-      'mom|mum|mommy|mummy|mama|ma|mother|dad|daddy|hubby|parents|work|home|office|school',
-      'standalone',
-    ],
+    ['mom|mum|mommy|mummy|mama|ma|mother|dad|daddy|hubby|parents', 'standalone'],
+    ['work|home|office|school', 'location'],
     [
       `aunt|auntie|aunty|uncle|cousin|grandma|grandpa|granny|grandad|grandmother|grandfather|nana|papa|father|
       brother|sister|son|daughter|niece|nephew|grandson|granddaughter|wife|husband|spouse|partner|boyfriend|

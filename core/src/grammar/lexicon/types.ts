@@ -103,8 +103,8 @@ export interface WordClasses {
   recipientPattern: RegExp
   /** Words that need another to form a name: "Mr", "little". */
   namePrefixes: PhraseSet
-  /** Kinship words and roles. A `title` can precede a name, as in "Aunt Linda". */
-  roles: PhraseTable<'title' | 'standalone'>
+  /** Common nouns that name a contact. A `title` can precede a name, as in "Aunt Linda". */
+  roles: PhraseTable<'title' | 'standalone' | 'location'>
   /** Function words that occur inside names: "Greg from accounting". */
   nameConnectors: PhraseSet
   /** Given names that are also common words. */
