@@ -3,6 +3,7 @@ import type { SystemServices } from '@/ports/system-services'
 import { loadStores } from '@/stores/load-stores'
 import { createAdFlow, type AdFlow } from './ad-flow'
 import { createAllowanceFlow, type AllowanceFlow } from './allowance-flow'
+import { createBillingFlow, type BillingFlow } from './billing-flow'
 import { createCommandFlow, type CommandFlow } from './command/command-flow'
 import { createConfirmationFlow, type ConfirmationFlow } from './command/confirmation-flow'
 import { createContactIndexFlow, type ContactIndexFlow } from './contact-index-flow'
@@ -21,6 +22,8 @@ export interface Runtime extends FlowContext {
   commandFlow: CommandFlow
   listeningFlow: ListeningFlow
   historyFlow: HistoryFlow
+  /** Null when the entry point passes no `billing` adapter. */
+  billingFlow: BillingFlow | null
 }
 
 /** Resolves when all stored data has been read. */
@@ -59,5 +62,6 @@ export async function loadRuntime(services: Adapters & SystemServices): Promise<
     commandFlow,
     listeningFlow,
     historyFlow: createHistoryFlow(context),
+    billingFlow: context.billing ? createBillingFlow(context, context.billing) : null,
   }
 }

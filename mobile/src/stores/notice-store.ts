@@ -11,6 +11,9 @@ export type NoticeCode =
   | 'adClosedEarly'
   | 'historyCleared'
   | 'repeatNotFound'
+  | 'purchasesRestored'
+  | 'nothingToRestore'
+  | 'restoreFailed'
 
 interface NoticeState {
   code: NoticeCode | null

@@ -20,6 +20,7 @@ export function RootNavigator(): ReactNode {
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="confirm" options={MODAL_OPTIONS} />
+          <Stack.Screen name="plans" options={MODAL_OPTIONS} />
           <Stack.Screen name="permission" options={MODAL_OPTIONS} />
         </Stack>
         <PortalHost />

@@ -1,5 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs'
+import HistoryIcon from 'lucide-react-native/icons/history'
 import Mic from 'lucide-react-native/icons/mic'
+import Settings2 from 'lucide-react-native/icons/settings-2'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -9,7 +11,11 @@ import { useTheme } from '@/lib/theme/use-theme'
 
 const TAB_BAR_HEIGHT = 58
 
-const TABS = [{ route: 'index', name: 'speak', icon: Mic }] as const
+const TABS = [
+  { route: 'index', name: 'speak', icon: Mic },
+  { route: 'history', name: 'history', icon: HistoryIcon },
+  { route: 'settings', name: 'settings', icon: Settings2 },
+] as const
 
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation()

@@ -7,4 +7,7 @@ export const notices = {
   adClosedEarly: 'Watch the ad to its end to get a command.',
   repeatNotFound: 'That command is no longer in History.',
   historyCleared: 'History cleared',
+  purchasesRestored: 'Your plan is restored.',
+  nothingToRestore: 'This store account has no active subscription.',
+  restoreFailed: 'Couldn’t reach the store. Check your connection and try again.',
 }

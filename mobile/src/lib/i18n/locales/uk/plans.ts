@@ -1,0 +1,28 @@
+export const plans = {
+  title: 'Тарифи',
+  tiers: { free: 'Безкоштовний', medium: 'Medium', master: 'Master' },
+  currentPlan: 'Ваш тариф',
+  periods: { month: 'на місяць', year: 'на рік' },
+  features: {
+    limit_one: '{{count}} команда на день',
+    limit_few: '{{count}} команди на день',
+    limit_many: '{{count}} команд на день',
+    limit_other: '{{count}} команди на день',
+    unlimited: 'Команди без обмежень',
+    withAds: '{{dailyLimit}}, з рекламою',
+    rewards: 'Ще до {{rewardCount}} за перегляд реклами',
+    noAds: 'Без реклами',
+  },
+  purchase: 'Перейти на {{tier}}',
+  restore: 'Відновити покупки',
+  renewalTerms: 'Підписка поновлюється, доки ви не скасуєте її в магазині.',
+  unavailable: 'У цій версії Sayso покупки недоступні.',
+  pricesFailed: 'Не вдалося отримати ціни з магазину. Перевірте з’єднання.',
+  purchaseFailed: 'Покупка не відбулася. Перевірте з’єднання та спосіб оплати й спробуйте ще раз.',
+  purchasePending: 'Оплата очікує на підтвердження. Тариф почне діяти одразу після нього.',
+  success: {
+    title: 'Тепер у вас {{tier}}',
+    body: '{{dailyLimit}} — уже від сьогодні. Дякуємо, що підтримуєте Sayso.',
+    done: 'Готово',
+  },
+}
