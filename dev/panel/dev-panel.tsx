@@ -8,6 +8,10 @@ import { HandoffLogSection } from './sections/handoff-log-section'
 import { OtherAppsSection } from './sections/other-apps-section'
 import { PhraseSection } from './sections/phrase-section'
 import { RecognizerSection } from './sections/recognizer-section'
+import { BillingSection } from './sections/billing-section'
+import { AdsSection } from './sections/ads-section'
+import { PushSection } from './sections/push-section'
+import { ClockSection } from './sections/clock-section'
 import { DeviceSection } from './sections/device-section'
 
 export function DevPanel({ onClose }: { onClose?(): void }): ReactNode {
@@ -28,6 +32,10 @@ export function DevPanel({ onClose }: { onClose?(): void }): ReactNode {
         <RecognizerSection />
         <ContactsSection />
         <OtherAppsSection />
+        <BillingSection />
+        <AdsSection />
+        <PushSection />
+        <ClockSection />
         <DeviceSection />
       </ScrollView>
     </View>

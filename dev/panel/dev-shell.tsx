@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react'
 import { Pressable, useWindowDimensions, View } from 'react-native'
 import { Icon } from '@/components/ui/icon'
 import { mergeClassNames } from '@/lib/merge-class-names'
+import { AdOverlay } from '../stand-ins/ad-views'
 import { DevPanel } from './dev-panel'
 
 /** The narrowest window that fits the app's column and the panel side by side. */
@@ -25,6 +26,7 @@ export function DevShell({ children }: { children: ReactNode }): ReactNode {
           isWide && 'max-h-[844px] max-w-[390px] rounded-lg border border-border'
         )}>
         {children}
+        <AdOverlay />
       </View>
       {isWide && (
         <View className="h-full max-h-[844px] w-[380px] overflow-hidden rounded-lg border border-border">

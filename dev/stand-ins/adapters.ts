@@ -1,9 +1,14 @@
 import { createHttpParseClient } from '@sayso/mobile/device/http-parse-client'
+import { createElement } from 'react'
 import type { Adapters } from '@/ports/adapters'
+import { FakeBanner } from './ad-views'
+import { adControls, createFakeAds } from './ads'
 import { controllableAppLifecycle } from './app-lifecycle'
+import { billingControls, fakeBilling } from './billing'
 import { fakeClock } from './clock'
 import { fakeContacts } from './contacts'
 import { fakeLinkOpener } from './link-opener'
+import { fakePush } from './push'
 import { switchableRecognizer } from './recognizer'
 import { getServerUrl } from './server-address'
 import { faultInjectingStorage } from './storage'
@@ -17,5 +22,11 @@ export function createDevAdapters(): Adapters {
     recognizer: switchableRecognizer,
     contacts: fakeContacts,
     linkOpener: fakeLinkOpener,
+    billing: billingControls.getState().adapter === 'present' ? fakeBilling : undefined,
+    ads:
+      adControls.getState().adapter === 'present'
+        ? createFakeAds(createElement(FakeBanner))
+        : undefined,
+    push: fakePush,
   }
 }
