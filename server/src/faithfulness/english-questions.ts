@@ -43,5 +43,5 @@ function getDoForm(subject: string, verb: string): string | null {
 }
 
 function capitalizeFirstWord([firstWord = '', ...otherWords]: string[]): string[] {
-  return [firstWord.charAt(0).toUpperCase() + firstWord.slice(1), ...otherWords]
+  return [capitalizeWord(firstWord), ...otherWords]
 }
