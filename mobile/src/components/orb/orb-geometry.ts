@@ -7,8 +7,9 @@ export const OUTER_RING_RADIUS = 116
 export const RAY_START_RADIUS = 88
 export const RAY_END_RADIUS = 127
 
-const MIN_FIELD_SIZE = 124
+const MIN_FIELD_SIZE = 150
 const FULL_SIZE_SCREEN_HEIGHT = 844
+const SHRINK_RATE = 0.4
 
 const RAY_COUNT = 56
 const MIN_RAY_LENGTH = 5
@@ -37,9 +38,12 @@ export function buildRayPath(level: number, timeMs: number): string {
   const growth = MAX_RAY_GROWTH * (SILENCE_LEVEL + (1 - SILENCE_LEVEL) * level)
   let path = ''
   for (const { angle, x, y, moveCommand } of RAYS) {
-    // Two waves that travel in opposite directions form lobes that swell instead of spinning.
+    // Waves that travel in opposite directions form lobes that swell instead of spinning.
     const wave =
-      0.5 + 0.3 * Math.sin(4 * angle + timeMs / 520) + 0.2 * Math.sin(7 * angle - timeMs / 310)
+      0.5 +
+      0.2 * Math.sin(3 * angle + timeMs / 520) +
+      0.19 * Math.sin(5 * angle - timeMs / 340) +
+      0.11 * Math.sin(8 * angle + timeMs / 190)
     const length = MIN_RAY_LENGTH + growth * wave
     path += `${moveCommand}l${Math.round(x * length * 10) / 10} ${Math.round(y * length * 10) / 10}`
   }
@@ -55,6 +59,6 @@ export function smoothLevel(level: number, targetLevel: number, elapsedMs: numbe
 
 /** The field shrinks on short screens, to leave room for the transcript and cards. */
 export function getOrbSize(screenHeight: number): number {
-  const size = FIELD_SIZE - (FULL_SIZE_SCREEN_HEIGHT - screenHeight) / 2
+  const size = FIELD_SIZE - (FULL_SIZE_SCREEN_HEIGHT - screenHeight) * SHRINK_RATE
   return Math.min(Math.max(size, MIN_FIELD_SIZE), FIELD_SIZE)
 }

@@ -18,16 +18,20 @@ interface OrbControlsProps {
   hasCommandsLeft: boolean
 }
 
-/** Its height depends only on the screen, so the orb stays under the user's thumb in every state. */
+/** Below this screen height, the cards need the space that an empty action row would reserve. */
+const SHORT_SCREEN_HEIGHT = 640
+
+/** The space below the orb depends only on the screen, so the orb never moves from under the thumb. */
 export function OrbControls({ orb, hasCommandsLeft }: OrbControlsProps): ReactNode {
   const { height } = useWindowDimensions()
+  const isShortScreen = height < SHORT_SCREEN_HEIGHT
+  const action = <SecondaryAction orb={orb} hasCommandsLeft={hasCommandsLeft} />
   return (
     <View className="items-center px-4 pb-1.5">
+      {isShortScreen && action}
       <Orb size={getOrbSize(height)} hasCommandsLeft={hasCommandsLeft} />
       <OrbCaption orb={orb} hasCommandsLeft={hasCommandsLeft} />
-      <View className="h-12 justify-center">
-        <SecondaryAction orb={orb} hasCommandsLeft={hasCommandsLeft} />
-      </View>
+      {!isShortScreen && <View className="h-12 justify-center">{action}</View>}
       {orb.status === 'listening' && <ScreenWakeLock />}
     </View>
   )
@@ -40,11 +44,11 @@ function SecondaryAction({ orb, hasCommandsLeft }: OrbControlsProps): ReactNode 
   if (orb.status === 'restored') {
     return (
       <Button
+        variant="link"
         size="medium"
         trailingIcon={ArrowRight}
         label={t('speak.continue')}
         onPress={listeningFlow.submitText}
-        className="px-8"
       />
     )
   }

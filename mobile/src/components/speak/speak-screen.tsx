@@ -10,12 +10,12 @@ import { Screen } from '@/components/screen/screen'
 import { useAllowance } from '@/lib/use-allowance'
 import { useListeningState } from '@/lib/use-listening-state'
 import { useRuntime } from '@/lib/use-runtime'
+import { IdleCards } from './idle-cards'
 import { IdleContent } from './idle-content'
 import { OrbControls } from './orb-controls'
 import { TranscriptView } from './transcript-view'
 import { TypeInsteadButton } from './type-instead-button'
 import { TypingForm } from './typing-form'
-import { IdleCards } from './idle-cards'
 
 export function SpeakScreen(): ReactNode {
   const { t } = useTranslation()
@@ -31,7 +31,7 @@ export function SpeakScreen(): ReactNode {
 function SpeakContent(): ReactNode {
   const orb = useListeningState('orb')
   const permission = useStore(useRuntime().stores.permissions, (state) => state.speech)
-  const hasCommandsLeft = useAllowance().remainingCount !== 0
+  const { hasCommandsLeft } = useAllowance()
 
   if (orb.status === 'typing') return <TypingForm />
   if (orb.status === 'idle' && permission !== 'granted' && permission !== 'undetermined') {

@@ -15,7 +15,7 @@ interface EmptyStateProps {
 /** Fills a screen that has no regular content to show. */
 export function EmptyState({ icon, title, body, children }: EmptyStateProps): ReactNode {
   return (
-    <ScrollView contentContainerClassName="grow items-center justify-center px-8 py-4">
+    <ScrollView contentContainerClassName="grow items-center justify-center px-6 py-4">
       <View className="h-24 w-24 items-center justify-center rounded-full bg-primary-soft">
         <Icon icon={icon} size={38} color="primary" />
       </View>
