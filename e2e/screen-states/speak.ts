@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test'
+import { buildDraftRecord } from '../../dev/bench/support/dictation'
 
 const LONG_PHRASES = {
   en: 'Tell Anna that I’m leaving work now. I’ll pick her up at seven by the',
@@ -6,17 +7,7 @@ const LONG_PHRASES = {
 }
 const NON_COMMANDS = { en: 'What’s the weather like', uk: 'Яка сьогодні погода' }
 
-function buildDraft(language) {
-  const transcript = LONG_PHRASES[language]
-  return {
-    id: 'draft',
-    transcript,
-    segments: [transcript],
-    language,
-    updatedAt: new Date().toISOString(),
-    state: 'recording',
-  }
-}
+const buildDraft = (language) => buildDraftRecord(LONG_PHRASES[language], language)
 
 function buildExhaustedUsage() {
   return { date: new Date().toLocaleDateString('sv'), commandsUsed: 3, rewardedGranted: 0 }

@@ -1,4 +1,18 @@
-import { expect } from '@playwright/test'
+import { expect, type Locator, type Page } from '@playwright/test'
+
+declare const saysoControls: Record<
+  string,
+  { getState(): Record<string, unknown>; setState(state: object): void }
+>
+
+export interface LaunchOptions {
+  path?: string
+  settings?: object
+  /** Record data by storage key. */
+  records?: Record<string, unknown>
+  /** Partial states by control store name. */
+  controls?: Record<string, object>
+}
 
 const DEFAULT_SETTINGS = {
   language: 'en',
@@ -9,7 +23,13 @@ const DEFAULT_SETTINGS = {
 
 /** Drives the app with real input, and its stand-ins through their control stores. */
 export class AppDriver {
-  constructor(page, { appUrl, serverUrl }) {
+  readonly page: Page
+  readonly appUrl: string
+  readonly serverUrl: string
+  readonly orb: Locator
+  readonly transcript: Locator
+
+  constructor(page: Page, { appUrl, serverUrl }: { appUrl: string; serverUrl: string }) {
     this.page = page
     this.appUrl = appUrl
     this.serverUrl = serverUrl
@@ -17,24 +37,22 @@ export class AppDriver {
     this.transcript = page.getByTestId('transcript')
   }
 
-  /**
-   * Launches a fresh install. `records` maps storage keys to record data, and `controls` maps
-   * control store names to partial states.
-   */
-  async launch({ path = '/', settings, records = {}, controls = {} } = {}) {
+  /** Launches a fresh install. */
+  async launch({ path = '/', settings, records = {}, controls = {} }: LaunchOptions = {}) {
     const allRecords = {
       ...(settings && { settings: { ...DEFAULT_SETTINGS, ...settings } }),
       ...records,
     }
     const allControls = { server: { url: this.serverUrl }, ...controls }
-    const items = [
+    const items = Object.fromEntries([
       ...Object.entries(allRecords).map(([key, data]) => [`sayso/${key}`, { version: 1, data }]),
       ...Object.entries(allControls).map(([name, state]) => [`sayso-dev/${name}`, state]),
-    ]
+    ])
     await this.forceQuit()
     await this.page.evaluate((storageItems) => {
       localStorage.clear()
-      for (const [key, value] of storageItems) localStorage.setItem(key, JSON.stringify(value))
+      for (const [key, value] of Object.entries(storageItems))
+        localStorage.setItem(key, JSON.stringify(value))
     }, items)
     await this.openPath(path)
   }
@@ -63,23 +81,23 @@ export class AppDriver {
     await this.openPath(path)
   }
 
-  setControls(name, state) {
-    return this.page.evaluate(
-      ([key, value]) => globalThis.saysoControls[key].setState(value),
-      [name, state]
-    )
+  setControls(name: string, state: object) {
+    return this.page.evaluate(([key, value]) => saysoControls[key]?.setState(value), [
+      name,
+      state,
+    ] as const)
   }
 
-  getControls(name) {
-    return this.page.evaluate((key) => globalThis.saysoControls[key].getState(), name)
+  getControls(name: string) {
+    return this.page.evaluate((key) => saysoControls[key]?.getState(), name)
   }
 
   async getOpenedUrls() {
-    return (await this.getControls('links')).openedUrls
+    return (await this.getControls('links'))?.openedUrls
   }
 
   /** Holds the orb until `phrase` has been recognised, then releases it. */
-  async speak(phrase) {
+  async speak(phrase: string) {
     await this.setControls('recognizer', { phrase, wordIntervalMs: 10 })
     await this.orb.hover()
     await this.page.mouse.down()
@@ -89,7 +107,7 @@ export class AppDriver {
   }
 
   /** Polls on every frame, unlike `expect`, whose intervals grow to a second. */
-  waitForTranscript(text) {
+  waitForTranscript(text: string) {
     return this.page.waitForFunction(
       (expected) =>
         document.querySelector('[data-testid="transcript"]')?.textContent.includes(expected),
@@ -97,11 +115,11 @@ export class AppDriver {
     )
   }
 
-  getButton(name) {
+  getButton(name: string) {
     return this.page.getByRole('button', { name, exact: true })
   }
 
-  selectTab(name) {
+  selectTab(name: string) {
     return this.page.getByRole('tab', { name }).click()
   }
 }
