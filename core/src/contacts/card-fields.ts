@@ -1,13 +1,6 @@
 import type { ContactCard, Target } from './types.ts'
 
-/** System labels, and the words that users and synced accounts write in place of them. */
-const LABEL_KEYS: [pattern: RegExp, key: string][] = [
-  [/^(?:mobile|cell|мобільний|мобильный)$/i, 'mobile'],
-  [/^(?:home|домашній|дім|домашний)$/i, 'home'],
-  [/^(?:work|office|робочий|робота|рабочий)$/i, 'work'],
-  [/^main$/i, 'main'],
-  [/^other$/i, 'other'],
-]
+const SYSTEM_LABEL = /^(?:mobile|home|work|main|other)$/i
 
 /** Returns the name that the system shows for `card`, or an empty string for a nameless card. */
 export function getCardName(card: ContactCard): string {
@@ -31,6 +24,6 @@ export function unwrapLabel(label: string): string {
 
 function createTarget(kind: Target['kind'], value: string, label: string | undefined): Target {
   const labelText = unwrapLabel(label ?? '')
-  const labelKey = LABEL_KEYS.find(([pattern]) => pattern.test(labelText))?.[1]
-  return { kind, value: value.trim(), label: labelKey ?? (labelText || null) }
+  const labelKey = SYSTEM_LABEL.test(labelText) ? labelText.toLowerCase() : labelText
+  return { kind, value: value.trim(), label: labelKey || null }
 }

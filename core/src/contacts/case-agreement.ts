@@ -2,7 +2,7 @@ import type { GrammaticalCase } from './spelling/declension.ts'
 import { listMarkedCases, type SpokenWord } from './spoken-word.ts'
 
 /** Forms of the name types that have a masculine and a feminine: Богдан and Богдана. */
-const PAIRED_NAME_FORM = /(?:(?:слав|мир|мил|люб|лад|[аеиіоя]н|[дто]р|вл|ел)[ау]|і[яю])$/
+const PAIRED_NAME_FORM = /(?:(?:слав|мир|мил|люб|лад|[аеиіоя]н|[еєо]в|[дто]р|вл|ел)[ау]|і[яю])$/
 
 /**
  * Returns the index of the first of `expectedCases` that is among `cases`, or

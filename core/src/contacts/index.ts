@@ -5,7 +5,7 @@ export {
   type ContactIndex,
   type ContactIndexBuilder,
 } from './contact-index.ts'
-export { isTradeWord } from './lexicon/trades.ts'
+export { isCommonNoun } from './lexicon/common-nouns.ts'
 export { matchContact, NO_MATCH } from './match-contact.ts'
 export { SCORES } from './scores.ts'
 export { searchContacts } from './search-contacts.ts'

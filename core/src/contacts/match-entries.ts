@@ -26,7 +26,13 @@ export function matchEntries(
   language: Language,
   matchers: readonly TermMatcher[]
 ): EntryMatch[] {
-  const wordMatches = words.map((word) => matchWord(index.vocabulary, word, matchers))
+  const wordMatches: Map<Term, TermMatch>[] = []
+  for (const word of words) {
+    const matches = matchWord(index.vocabulary, word, matchers)
+    if (matches.size === 0) return []
+    wordMatches.push(matches)
+  }
+
   // An entry must match every word, so the word with the fewest entries gives all the candidates.
   const [entries = []] = wordMatches
     .map((matches) =>

@@ -110,7 +110,6 @@ function isCaseAmbiguous(
     return caseRank < otherRank && otherRank < expectedCases.length
   })
   return (
-    hasLessUsualAlternative ||
-    words.every((word) => canBeAnotherName(word, caseRank, expectedCases))
+    hasLessUsualAlternative || words.some((word) => canBeAnotherName(word, caseRank, expectedCases))
   )
 }

@@ -1,7 +1,6 @@
 import { distance } from 'fastest-levenshtein'
-import { isTitle } from './lexicon/kinship.ts'
-import { listFullForms, listShortForms } from './lexicon/short-forms.ts'
-import { isTradeWord } from './lexicon/trades.ts'
+import { DIMINUTIVE_SUFFIX, findUnclippedNames } from './english-clippings.ts'
+import { isCommonNoun } from './lexicon/common-nouns.ts'
 import { hasCyrillic } from './spelling/normalization.ts'
 import { getPhoneticKey, haveCloseFirstVowels } from './spelling/phonetic-key.ts'
 import {
@@ -15,15 +14,12 @@ import {
   findTermsByPrefix,
   findTermsByRomanization,
   findTermsBySkeleton,
-  findTermsBySubstring,
   type Term,
   type Vocabulary,
 } from './vocabulary.ts'
 
 /** Shorter words that differ by one letter are usually different names: Mark and Mary. */
 const MIN_NEAR_SPELLING_LENGTH = 6
-const MIN_CLIPPING_LENGTH = 3
-const DIMINUTIVE_SUFFIX = /(?<=[^aeiou])(?:ie|ey|[iy])$/
 
 /** Finds the names that a recognizer can have misheard or misspelled as `lemma`. */
 export function findSimilarNames(vocabulary: Vocabulary, lemma: string): Term[] {
@@ -40,7 +36,7 @@ export function findDerivedNames(vocabulary: Vocabulary, lemma: string): Term[] 
   if (!isProperName(lemma)) return []
   const terms = hasCyrillic(lemma)
     ? findUkrainianDerivatives(vocabulary, lemma)
-    : [...findFullFormsByStem(vocabulary, lemma), ...findUnclippedNames(vocabulary, lemma)]
+    : findUnclippedNames(vocabulary, lemma)
   return terms.filter((term) => isProperName(term.text))
 }
 
@@ -84,40 +80,7 @@ function findUkrainianDerivatives(vocabulary: Vocabulary, lemma: string): Term[]
   ]
 }
 
-/** Any short form can gain or lose "-y": the table's Peggy implies Peg, and its Bart implies Barty. */
-function findFullFormsByStem(vocabulary: Vocabulary, lemma: string): Term[] {
-  const otherForm = DIMINUTIVE_SUFFIX.test(lemma)
-    ? lemma.replace(DIMINUTIVE_SUFFIX, '')
-    : `${lemma}y`
-  return listFullForms(otherForm).flatMap((name) => findHomophones(vocabulary, name))
-}
-
-/** An English short form keeps the start (Sid), the end (Nita) or a syllable (Woody) of a name. */
-function findUnclippedNames(vocabulary: Vocabulary, lemma: string): Term[] {
-  if (lemma.length < MIN_CLIPPING_LENGTH) return []
-  const stem = getEnglishStem(lemma)
-  // A name that the tables know is probably not an unusual clipping: Mary is not Martin, Dan is not Jordan.
-  const isKnownFullName = listShortForms(lemma).length > 0
-  const isKnownName = isKnownFullName || listFullForms(lemma).length > 0
-  const canBeEnd = !isKnownName || lemma.length > MIN_CLIPPING_LENGTH
-  const canBeSyllable =
-    /^[^aeiou]/.test(stem) && stem.length >= MIN_CLIPPING_LENGTH + Number(isKnownName)
-
-  return findTermsBySubstring(vocabulary, stem).filter(({ text }) => {
-    if (text.startsWith(stem)) return !isKnownFullName
-    return (canBeEnd && text.endsWith(lemma)) || canBeSyllable
-  })
-}
-
-/** Removes the ending of a short form, and the consonant that it doubles: Maddie gives "mad". */
-function getEnglishStem(name: string): string {
-  return name
-    .replace(DIMINUTIVE_SUFFIX, '')
-    .replace(/(?<=..[^aeiou])(?<!^.(.)\1)[ao]$/, '')
-    .replace(/(.)\1$|(c)k$/, '$1$2')
-}
-
 /** Keeps a guess from linking a name and a common noun, or two numbers. */
 function isProperName(word: string): boolean {
-  return !isTitle(word) && !isTradeWord(word) && !/\d/.test(word)
+  return !isCommonNoun(word) && !/\d/.test(word)
 }

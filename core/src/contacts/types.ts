@@ -33,7 +33,10 @@ export interface Person {
 
 export interface Candidate {
   person: Person
-  /** Set when the candidate was found through a relation field on `ownerName`'s card. */
+  /**
+   * Set when the candidate was found through a relation field on `ownerName`'s card, and History
+   * does not yet show that choice. The user has to choose such a candidate even if it is the only one.
+   */
   relation: { label: string; ownerName: string } | null
 }
 

@@ -2,6 +2,7 @@ import { appendValue } from './multimap.ts'
 import { hasCyrillic } from './spelling/normalization.ts'
 import { getConsonantSkeleton, getPhoneticKey } from './spelling/phonetic-key.ts'
 import { getRomanizationKey } from './spelling/romanization.ts'
+import { getSpellingKey } from './spelling/spelling-key.ts'
 
 /** A distinct word of the address book. Its keys are computed once, however many cards have it. */
 export interface Term {
@@ -9,6 +10,7 @@ export interface Term {
   isCyrillic: boolean
   romanizationKey: string
   phoneticKey: string
+  spellingKey: string
 }
 
 export interface Vocabulary {
@@ -39,6 +41,7 @@ export function internTerm(vocabulary: Vocabulary, text: string): Term {
     isCyrillic: hasCyrillic(text),
     romanizationKey: getRomanizationKey(text),
     phoneticKey: getPhoneticKey(text),
+    spellingKey: getSpellingKey(text),
   }
   vocabulary.termsByText.set(text, term)
   appendValue(vocabulary.termsByRomanizationKey, term.romanizationKey, term)
@@ -69,7 +72,7 @@ export function findTermsByPrefix(vocabulary: Vocabulary, word: string): Term[] 
   return vocabulary.termsByPrefix.get(word.slice(0, PREFIX_LENGTH)) ?? []
 }
 
-/** Scans the whole vocabulary. */
-export function findTermsBySubstring(vocabulary: Vocabulary, substring: string): Term[] {
-  return [...vocabulary.termsByText.values()].filter((term) => term.text.includes(substring))
+/** Finds the terms whose spelling key contains `substring`. Scans the whole vocabulary. */
+export function findTermsByKeySubstring(vocabulary: Vocabulary, substring: string): Term[] {
+  return [...vocabulary.termsByText.values()].filter((term) => term.spellingKey.includes(substring))
 }

@@ -1,9 +1,7 @@
 import type { ParseResponse } from '../command/index.ts'
 import { haveSameWords } from '../contacts/index.ts'
 import type { CommandParse } from '../grammar/index.ts'
-
-/** Starts a reported question or request, which the server rephrases only at the body's start. */
-const CLAUSE_MARKER = /^(?:if|whether|(?:not )?to|чи|щоб|хай|нехай) /i
+import { isBodyStartMarked } from './body-start.ts'
 
 /**
  * Adapts `response`, which the server derived from `serverParse`, to the name of `selectedParse`
@@ -22,9 +20,8 @@ export function moveNameBoundary(
 
   const serverBody = serverParse.body?.exactText ?? ''
   if (serverBody === body.exactText) return renamedResponse
-  const needsRephrasing =
-    body.introducer !== 'none' || body.verbClass === 'ask' || CLAUSE_MARKER.test(body.exactText)
-  if (needsRephrasing) return null
+  // The server rephrases a question or a request only if its body starts at the right word.
+  if (isBodyStartMarked(body) || body.verbClass === 'ask') return null
 
   const serverText = response.messageText ?? ''
   const messageText =

@@ -1,5 +1,5 @@
 import type { ParsedCommand, ParseResponse } from '../command/index.ts'
-import { haveSameWords, matchContact, NO_MATCH } from '../contacts/index.ts'
+import { haveSameWords, matchContact, NO_MATCH, SCORES } from '../contacts/index.ts'
 import { listCommandParses, type CommandParse } from '../grammar/index.ts'
 import { moveNameBoundary } from './move-name-boundary.ts'
 import { inferNameCases } from './name-case.ts'
@@ -31,10 +31,15 @@ export function resolveCommand(input: ResolutionInput): ResolvedCommand | null {
 
 function matchParse(parse: CommandParse, input: ResolutionInput): MatchedParse {
   const { contactQuery, language, spokenTarget } = parse
-  if (spokenTarget) return { parse, match: NO_MATCH }
   const expectedCases = language === 'uk' ? inferNameCases(input.transcript, contactQuery) : []
   const match = matchContact(input.index, contactQuery, language, input.pastChoices, expectedCases)
-  return { parse, match }
+  if (!spokenTarget) return { parse, match }
+
+  // A number that was transcribed in words can be a saved name: "СТО" is a garage, not 100.
+  const isSavedName = !/[\d@]/.test(contactQuery) && match.score >= SCORES.namePart
+  return isSavedName
+    ? { parse: { ...parse, spokenTarget: null }, match }
+    : { parse, match: NO_MATCH }
 }
 
 function createCommand(

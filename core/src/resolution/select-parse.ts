@@ -1,13 +1,15 @@
-import { isTradeWord, SCORES, splitWords, type ContactMatch } from '../contacts/index.ts'
+import { isCommonNoun, SCORES, splitWords, type ContactMatch } from '../contacts/index.ts'
 import type { CommandParse } from '../grammar/index.ts'
+import { isBodyStartMarked } from './body-start.ts'
 
 export interface MatchedParse {
   parse: CommandParse
   match: ContactMatch
 }
 
-const PREDICATE_START =
-  /^(?:is|was|has|will|starts|ends)(?:n't)? (?!(?:it|there|that|this|the|you|your)\b)/i
+/** English text that continues a noun: "is cancelled", "at six". "Is it ready" stands alone. */
+const NOUN_CONTINUATION =
+  /^(?:(?:is|was|has|will)(?:n't)? (?!(?:it|there|that|this|the|my|you|your) )|(?:starts|ends|at|in|on|today|tonight|tomorrow)\b(?! my ))/i
 
 /** Settles where the name ends. `defaultParse` stands unless the address book favors another. */
 export function selectParse(
@@ -30,12 +32,18 @@ function shouldExtendName(current: MatchedParse, { parse, match }: MatchedParse)
   if (match.score < SCORES.relatedForm) return false
 
   const lastWord = splitWords(parse.contactQuery).at(-1) ?? ''
-  // "Yoga" is the subject of "text Rachel yoga is cancelled", even if the card is "Rachel Yoga".
-  if (isTradeWord(lastWord) && PREDICATE_START.test(parse.body?.exactText ?? '')) return false
+  if (parse.channel === current.parse.channel && isSubjectOfBody(lastWord, parse)) return false
 
   if (match.score >= Math.min(current.match.score, SCORES.namePart)) return true
   // "Bob Kingsley" is Robert Kingsley, but "(text) Anna read (this)" is not Anna Reed.
   return match.candidates.some(({ person }) => splitWords(person.displayName).includes(lastWord))
+}
+
+/** "Yoga" starts the message in "text Rachel yoga is cancelled", even if the card is "Rachel Yoga". */
+function isSubjectOfBody(word: string, { body, language }: CommandParse): boolean {
+  if (!body || isBodyStartMarked(body) || !isCommonNoun(word)) return false
+  // The lexicon has nominatives, and a Ukrainian noun that belongs to the name would be declined.
+  return language === 'uk' || NOUN_CONTINUATION.test(body.exactText)
 }
 
 function shouldShortenName(current: MatchedParse, shorter: MatchedParse): boolean {

@@ -82,7 +82,7 @@ export function listKinshipSynonyms(word: string): readonly string[] {
 /** Lists the relation labels that `word` can refer to: "wife" gives "spouse" too. */
 export function listRelationLabels(word: string): string[] {
   const synonyms = [word, ...listKinshipSynonyms(word)]
-  return [...new Set(synonyms.flatMap((synonym) => RELATION_LABELS.get(synonym) ?? synonym))]
+  return [...synonyms, ...synonyms.flatMap((synonym) => RELATION_LABELS.get(synonym) ?? [])]
 }
 
 /** True for a word that can precede a name, as in "Dr. Patel", "Aunt Linda" or "friend Sam". */

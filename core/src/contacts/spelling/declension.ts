@@ -14,7 +14,7 @@ export interface Lemma {
   text: string
   /** The cases in which `text` takes the spoken form. */
   cases: readonly GrammaticalCase[]
-  /** False for a stem change that only some names have: Кота is Кіт, but Тома is not Тім. */
+  /** False for a derivation that only some names have: Кота is Кіт, but Тома is not Тім. */
   isRegular: boolean
 }
 
@@ -76,6 +76,8 @@ interface EndingRule {
   grammaticalCase: GrammaticalCase
 }
 
+/** Its dative is Петровій, and Петрові is Петро. Only a few such words decline as nouns: Голова. */
+const FEMININE_SURNAME = /...[оеє]ва$/
 const MIN_STEM_LENGTH = 2
 const MAX_ENDING_LENGTH = 4
 const RULES_BY_ENDING = groupRulesByEnding()
@@ -93,7 +95,8 @@ export function listUkrainianLemmas(word: string): Lemma[] {
       if (!rule.stemPattern.test(stem)) continue
       const text = stem + rule.lemmaEnding
       const cases = [...(lemmas.get(text)?.cases ?? []), rule.grammaticalCase]
-      lemmas.set(text, { text, cases, isRegular: true })
+      const isRegular = !(FEMININE_SURNAME.test(text) && word.endsWith('і'))
+      lemmas.set(text, { text, cases, isRegular })
     }
   }
   const unchangedStemLemmas = [...lemmas.values()]

@@ -30,10 +30,14 @@ const CYRILLIC_HOMOGLYPHS: Record<string, string> = {
  * Dotted initials ("A.J.") form one word. Й and ї are kept, because declension depends on them.
  */
 export function splitWords(text: string): string[] {
+  // Most names need nothing more, and indexing calls this several times for each card.
+  const lowerCaseText = text.toLowerCase()
+  if (/^[a-z ]*$|^[а-яєії ]*$/.test(lowerCaseText)) return lowerCaseText.match(/\S+/g) ?? []
+
   const normalizedText = text
     // Symbols go first, because NFKD would expand some of them to letters.
     .replace(/[\p{So}\u2139]|\d\ufe0f?\u20e3/gu, ' ')
-    .replace(/['`´ʹʻʼ‘’′\u00ad]/g, '')
+    .replace(/['`´ʹʻʼ‘’′\p{Cf}]/gu, '')
     .normalize('NFKD')
     .toLowerCase()
     .replace(/и\u0306/g, 'й')

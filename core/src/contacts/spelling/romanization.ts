@@ -9,6 +9,7 @@ const LATIN_BY_CYRILLIC: Record<string, string> = {
 
 /** Removes the differences between the romanization systems that people use. */
 const VARIANT_RULES: RewriteRule[] = [
+  [/ah$/, 'a'],
   [/[jy]/g, 'i'],
   [/x/g, 'ks'],
   [/w/g, 'v'],
@@ -24,7 +25,9 @@ const VARIANT_RULES: RewriteRule[] = [
 ]
 
 export function romanizeWord(word: string): string {
-  return word.replace(/[а-яєії]/g, (letter) => LATIN_BY_CYRILLIC[letter] ?? letter)
+  let romanized = ''
+  for (const letter of word) romanized += LATIN_BY_CYRILLIC[letter] ?? letter
+  return romanized
 }
 
 /** Returns one key for a name in either alphabet: Сергій, Сергей, Serhii and Sergey share it. */
