@@ -1,6 +1,5 @@
 import type { NumberLabel } from '../command/index.ts'
 import type { Target } from '../contacts/index.ts'
-import { parseAddress } from '../handoff/index.ts'
 import { arePhoneNumbersEqual, formatPhoneNumber } from '../phone-number/index.ts'
 
 /** Each pattern covers the system labels and the common custom labels of both languages. */
@@ -17,10 +16,7 @@ export function createTarget(value: string): Target {
 }
 
 export function formatTarget(target: Target, region: string): string {
-  const address = parseAddress(target, region)
-  // Formatting would hide a service code or a suffix, which the user has to see.
-  const isPlainNumber = target.kind === 'phone' && address?.omittedSuffix === null
-  return isPlainNumber ? formatPhoneNumber(target.value, region) : target.value
+  return target.kind === 'phone' ? formatPhoneNumber(target.value, region) : target.value
 }
 
 export function hasLabel(target: Target, label: NumberLabel | null): boolean {

@@ -24,7 +24,7 @@ export function ConfirmBody({ footer, children }: ConfirmBodyProps): ReactNode {
         contentContainerClassName="grow gap-4 px-4 pb-3">
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Text variant="caption" color="muted-foreground" numberOfLines={3} className="max-w-full">
-            {t('confirm.spokenText', { text: spokenText })}
+            {t('common.quoted', { text: spokenText })}
           </Text>
           {isBasicParsing && (
             <Badge label={t('confirm.basicParsing')} leading={<Icon icon={CloudOff} size={14} />} />

@@ -41,7 +41,7 @@ export function createConfirmationFlow(
 ): ConfirmationFlow {
   const { appLifecycle, clock, linkOpener, navigator, stores } = context
   const store = stores.confirmation
-  const countdown = createCountdown(context, acceptConfirmation)
+  const countdown = createCountdown(context, flows.permissionFlow, acceptConfirmation)
   const handoffRunner = createHandoffRunner(context)
 
   function openConfirmation(confirmation: Confirmation, options: OpenOptions): void {
@@ -72,12 +72,15 @@ export function createConfirmationFlow(
   }
 
   function finishOpening(): void {
-    applyEdit(refreshConfirmation)
+    applyContacts()
     store.setState({ isAwaitingContacts: false })
+    countdown.startIfArmed()
+  }
+
+  function applyContacts(): void {
+    applyEdit(refreshConfirmation)
     const { confirmation } = store.getState()
-    if (confirmation && canAutoRun(confirmation, getConfirmationContext(context))) {
-      countdown.startIfArmed()
-    }
+    if (confirmation && !canAutoRun(confirmation, getConfirmationContext(context))) countdown.stop()
   }
 
   async function probeMessengers(): Promise<void> {
@@ -142,7 +145,7 @@ export function createConfirmationFlow(
   }
 
   stores.contactIndex.subscribe(({ index }, previous) => {
-    if (index !== previous.index) applyEdit(refreshConfirmation)
+    if (index !== previous.index) applyContacts()
   })
   // The user may be returning from installing a messenger.
   appLifecycle.onChange((status) => {

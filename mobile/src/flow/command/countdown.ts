@@ -1,4 +1,5 @@
 import type { FlowContext } from '../flow-context'
+import type { PermissionFlow } from '../permission-flow'
 
 export const COUNTDOWN_SECONDS = 3
 
@@ -9,7 +10,11 @@ export interface Countdown {
   stop(): void
 }
 
-export function createCountdown(context: FlowContext, onElapsed: () => void): Countdown {
+export function createCountdown(
+  context: FlowContext,
+  permissionFlow: PermissionFlow,
+  onElapsed: () => void
+): Countdown {
   const { appLifecycle } = context
   const store = context.stores.confirmation
   let isArmed = false
@@ -34,8 +39,7 @@ export function createCountdown(context: FlowContext, onElapsed: () => void): Co
   // A timer that expires in the background fires on return, when the user no longer expects a call.
   // The contacts dialog also changes the status, but the user has not left the app.
   appLifecycle.onChange((status) => {
-    const isDialogOpen = context.stores.permissions.getState().contacts === 'undetermined'
-    if (status !== 'active' && !isDialogOpen) stop()
+    if (status !== 'active' && !permissionFlow.isRequestPending()) stop()
   })
 
   return {

@@ -9,7 +9,6 @@ export const confirm = {
     callRecipient: 'Who to call?',
     messageRecipient: 'Who is it for?',
   },
-  spokenText: '“{{text}}”',
   basicParsing: 'Basic parsing',
   chooser: {
     someoneElse: 'Someone else',

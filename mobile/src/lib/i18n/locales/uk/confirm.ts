@@ -9,7 +9,6 @@ export const confirm = {
     callRecipient: 'Кому дзвонимо?',
     messageRecipient: 'Кому пишемо?',
   },
-  spokenText: '«{{text}}»',
   basicParsing: 'Спрощений розбір',
   chooser: {
     someoneElse: 'Хтось інший',
