@@ -60,6 +60,7 @@ function dispatchEvent(transition: Transition, event: ListeningEvent): void {
     case 'restore':
       if (status !== 'idle') return
       state.orb = { status: 'restored' }
+      state.isRestored = true
       state.transcript = createTranscript(event.text)
       return
     case 'start-typing':

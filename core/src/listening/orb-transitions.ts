@@ -45,6 +45,7 @@ export function startParsing(transition: Transition): void {
 
 export function resetOrb({ state }: Transition): void {
   state.orb = IDLE_ORB
+  state.isRestored = false
   state.transcript = createTranscript('')
 }
 

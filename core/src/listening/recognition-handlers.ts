@@ -59,7 +59,7 @@ function handleResult(transition: Transition, type: 'partial' | 'final', text: s
   const currentText = getTranscriptText(state.transcript)
   if (currentText !== previousText) {
     state.lastWordAt = now
-    state.isAutoFinishCheckPending = true
+    state.isAutoFinishCheckPending = !state.isRestored
     updateRecognition(transition, { hasResult: true })
   }
 

@@ -37,6 +37,8 @@ export interface Recognition {
 export interface ListeningState {
   orb: OrbState
   transcript: Transcript
+  /** True when the transcript began as a restored draft, which must not auto-run. */
+  isRestored: boolean
   recognition: Recognition | null
   lastRecognitionId: number
   lastParseId: number
@@ -55,6 +57,7 @@ export const IDLE_ORB: OrbState = { status: 'idle', showsHoldHint: false }
 export const INITIAL_LISTENING_STATE: ListeningState = {
   orb: IDLE_ORB,
   transcript: createTranscript(''),
+  isRestored: false,
   recognition: null,
   lastRecognitionId: 0,
   lastParseId: 0,

@@ -19,7 +19,7 @@ export function countWordDifferences(leftWords: string[], rightWords: string[]):
 
 /**
  * After a pause, iOS 18 can restart its partial text without a final for the previous text.
- * A revision keeps most of the length of `previousWords`, whereas a restart is much shorter.
+ * A revision keeps most of `previousWords`, whereas a restart is much shorter or shares no word.
  */
 export function startsNewUtterance(
   previousWords: string[],
@@ -27,7 +27,10 @@ export function startsNewUtterance(
   isAfterPause: boolean
 ): boolean {
   const isMuchShorter = nextWords.length * 2 <= previousWords.length
-  if (!isMuchShorter && nextWords.length > 1) return false
+  const isUnrelated =
+    isAfterPause &&
+    countWordDifferences(previousWords, nextWords) === previousWords.length + nextWords.length
+  if (!isMuchShorter && !isUnrelated) return false
   // Covers joined words ("face time", "FaceTime") and a word that is still growing.
   if (normalizeWord(nextWords.join('')).startsWith(normalizeWord(previousWords.join(''))))
     return false

@@ -1,6 +1,6 @@
 import { getTranscriptText, type Transcript } from '@sayso/core/listening'
-import throttle from 'lodash/throttle'
 import type { FlowContext } from '../flow-context'
+import { createThrottle } from './throttle'
 
 const SAVE_INTERVAL_MS = 500
 
@@ -34,12 +34,12 @@ export function createDraftRecorder({ stores, clock, createUuid }: FlowContext):
     })
   }
 
-  const saveTranscript = throttle(writeDraft, SAVE_INTERVAL_MS)
+  const throttle = createThrottle(writeDraft, SAVE_INTERVAL_MS)
   return {
     selectDraft(id) {
       draftId = id
     },
-    saveTranscript,
-    flushPendingSave: saveTranscript.flush,
+    saveTranscript: throttle.scheduleCall,
+    flushPendingSave: throttle.flushPendingCall,
   }
 }
