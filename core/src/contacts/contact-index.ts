@@ -24,7 +24,7 @@ export interface RelationField {
   name: string
 }
 
-export interface ContactIndexBuilder {
+interface ContactIndexBuilder {
   /** Takes time in proportion to `cards.length`, so the caller can yield between batches. */
   addCards(cards: readonly ContactCard[]): void
   /** Takes constant time. Add no cards afterwards. */

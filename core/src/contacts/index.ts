@@ -3,10 +3,10 @@ export {
   createContactIndexBuilder,
   getPersonById,
   type ContactIndex,
-  type ContactIndexBuilder,
 } from './contact-index.ts'
 export { isCommonNoun } from './lexicon/common-nouns.ts'
-export { matchContact, NO_MATCH } from './match-contact.ts'
+export { matchContact } from './match-contact.ts'
+export { NO_MATCH } from './match-name.ts'
 export { SCORES } from './scores.ts'
 export { searchContacts } from './search-contacts.ts'
 export type { GrammaticalCase } from './spelling/declension.ts'

@@ -9,11 +9,6 @@ import { splitWords } from './spelling/normalization.ts'
 import { analyzeWords, type SpokenWord } from './spoken-word.ts'
 import type { Candidate, ContactMatch, PastChoice, Person } from './types.ts'
 
-export const NO_MATCH: ContactMatch = { candidates: [], isSure: false, score: 0 }
-
-/** In normalized characters. Longer text is not a name, and matches nobody. */
-const MAX_QUERY_LENGTH = 120
-
 /**
  * Finds the people that the spoken name `query` can mean. `pastChoices` is newest first.
  * `expectedCases` are the Ukrainian cases that the command's verb takes, most usual first.
@@ -25,10 +20,7 @@ export function matchContact(
   pastChoices: readonly PastChoice[],
   expectedCases: readonly GrammaticalCase[] = []
 ): ContactMatch {
-  const queryWords = splitWords(query)
-  if (queryWords.join(' ').length > MAX_QUERY_LENGTH) return NO_MATCH
-
-  const nameQuery = { words: analyzeWords(queryWords, language), language, expectedCases }
+  const nameQuery = { words: analyzeWords(splitWords(query), language), language, expectedCases }
   const nameMatch = matchName(index, nameQuery)
   const match =
     nameMatch.score >= SCORES.kinship

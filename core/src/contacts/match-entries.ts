@@ -85,7 +85,8 @@ function findBestTerm(
 
 /** Ukrainian cards often have the family name first, so any Cyrillic word qualifies. */
 function canBeFirstName({ firstNames, wholeNames }: ContactEntry, term: Term): boolean {
-  return term.isCyrillic || [...firstNames, ...wholeNames].some((name) => name[0] === term)
+  const nicknames = wholeNames.slice(1)
+  return term.isCyrillic || [...firstNames, ...nicknames].some((name) => name[0] === term)
 }
 
 function getCoverage(entry: ContactEntry, terms: readonly Term[], language: Language): number {

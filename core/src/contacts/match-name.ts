@@ -18,8 +18,15 @@ export interface NameQuery {
   expectedCases: readonly GrammaticalCase[]
 }
 
+export const NO_MATCH: ContactMatch = { candidates: [], isSure: false, score: 0 }
+
+/** In letters and digits. Longer text is not a name, and matches nobody. */
+const MAX_QUERY_LENGTH = 120
+
 /** Matches `query` against names, nicknames and companies. Relation fields are not consulted. */
 export function matchName(index: ContactIndex, query: NameQuery): ContactMatch {
+  if (query.words.map((word) => word.text).join('').length > MAX_QUERY_LENGTH) return NO_MATCH
+
   const matches = findMatches(index, query)
   const offeredMatches = sortMatches(selectOfferedMatches(matches, query), query)
   const people = new Set(offeredMatches.map((match) => match.entry.person))

@@ -9,7 +9,10 @@ import type { Candidate } from './types.ts'
 /** Finds the people that relation fields name for "wife", "Sarah's husband" or "брату Тараса". */
 export function matchRelation(index: ContactIndex, query: NameQuery): Candidate[] {
   const fields = [...findFields(index, query.words), ...findOwnedFields(index, query)]
+  const matchedNames = new Set<string>()
   return fields.flatMap(({ owner, label, name }) => {
+    if (matchedNames.has(name)) return []
+    matchedNames.add(name)
     // The field holds free text in the nominative, so no Ukrainian lemmas are derived from it.
     const words = analyzeWords(splitWords(name), 'en')
     return findNamedPeople(index, { words, language: 'en', expectedCases: [] })

@@ -4,7 +4,7 @@ import { listMarkedCases, type SpokenWord } from './spoken-word.ts'
 import type { Vocabulary } from './vocabulary.ts'
 
 /** A rewritten query, whose matches are trusted no more than `maxScore`. */
-export interface QueryVariant {
+interface QueryVariant {
   words: string[]
   maxScore: number
 }

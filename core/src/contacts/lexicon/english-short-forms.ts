@@ -269,7 +269,7 @@ mitchell mitch
 monica mona
 montgomery/montague monty
 mortimer/morton mort morty
-nadine/nadia dee
+nadine dee
 napoleon nap leon
 natalie/natalia nat nattie tali
 natasha nat tasha tash
