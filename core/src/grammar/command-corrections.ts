@@ -136,7 +136,9 @@ function isReplacementName(
   nameStart: number
 ): boolean {
   if (!isPersonWord(utterance, nameStart)) return false
-  const isRole = utterance.lexicon.roles.has(utterance.words, nameStart)
+  const { words, lexicon } = utterance
+  const role = lexicon.roles.match(words, nameStart)?.value
+  const isRole = role !== undefined && role !== 'location'
   if (isCapitalized(utterance, head.end) && !isCapitalized(utterance, nameStart) && !isRole)
     return false
   const newHead = { ...head, end: nameStart }
@@ -144,7 +146,14 @@ function isReplacementName(
   const isMarked =
     matchBodyLink(utterance, nameEnd, head.features).isExplicit ||
     findVerbComplement(utterance, newHead)?.start === nameEnd
-  return isMarked || (marker.isStrong && !isPredicateStart(utterance, nameEnd))
+  if (isMarked) return true
+  if (marker.isStrong) return !isPredicateStart(utterance, nameEnd)
+  // The same name is a form of address: "text Mom sorry Mom I'm late".
+  const isAnotherName =
+    (isRole || isCapitalized(utterance, nameStart)) &&
+    words[nameStart]?.key !== words[head.end]?.key
+  const isInflectedAsRecipient = lexicon.dativePattern?.test(words[nameStart]?.key ?? '') ?? true
+  return isAnotherName && isInflectedAsRecipient && lexicon.subjects.has(words, nameEnd)
 }
 
 function skipToName({ words, lexicon }: Utterance, start: number): number {

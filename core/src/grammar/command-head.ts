@@ -75,7 +75,8 @@ function matchVerb(utterance: Utterance, start: number, features: Features): Com
 /** Returns `head` with the next phrase before the name added, or null when there is none. */
 function extendHead(utterance: Utterance, head: CommandHead): CommandHead | null {
   const { words, lexicon } = utterance
-  const filler = lexicon.fillers.match(words, head.end)
+  const filler =
+    lexicon.fillers.match(words, head.end) ?? lexicon.nameFillers.match(words, head.end)
   if (filler) return { ...head, end: filler.end }
 
   const modifier =

@@ -73,8 +73,10 @@ export function findVerbComplement(
   for (const start of listIndexes(firstIndex, firstIndex + MAX_NAME_WORDS)) {
     const channel = matchChannel(utterance, start, head.features)
     const index = lexicon.fillers.skip(words, channel?.end ?? start)
-    const particle = head.verb.particle?.match(words, index)
-    if (particle) return { start, end: particle.end, value: { ...channel?.value } }
+    const particle =
+      head.verb.particle?.match(words, start) ?? head.verb.particle?.match(words, index)
+    if (particle)
+      return { start, end: particle.end, value: { ...channel?.value, ...particle.value } }
     // Without an article the word is a verb: "have Mom call me".
     const isNoun =
       head.features.action === 'message' ||

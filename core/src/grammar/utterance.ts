@@ -14,13 +14,17 @@ export interface Utterance {
   text: string
   /** The words of `text`, without hesitations. */
   words: Word[]
+  /** False when every word after the first is capitalized, so that capitals identify no name. */
+  hasLowerCaseWord: boolean
   language: Language
   lexicon: Lexicon
 }
 
 export function createUtterance(text: string, language: Language): Utterance {
   const lexicon = LEXICONS[language]
-  return { text, words: removeHesitations(splitWords(text), lexicon), language, lexicon }
+  const words = removeHesitations(splitWords(text), lexicon)
+  const hasLowerCaseWord = words.slice(1).some((word) => /^\p{Ll}/u.test(word.text))
+  return { text, words, hasLowerCaseWord, language, lexicon }
 }
 
 /** Returns the text of `words` with the punctuation between them. */

@@ -1,9 +1,13 @@
 import { hasAnyPhrase } from './phrase-table.ts'
 import type { Utterance } from './utterance.ts'
 
+/** Ordinary text has up to this many capitalized words and no other: "Text Anna Lee". */
+const MAX_CAPITALIZED_WORDS = 3
+
 /** True for "Anna", but not for "anna" or "ANNA": text in one case says nothing about names. */
-export function isCapitalized({ words }: Utterance, index: number): boolean {
-  return /^\p{Lu}(?:$|.*\p{Ll})/u.test(words[index]?.text ?? '')
+export function isCapitalized({ words, hasLowerCaseWord }: Utterance, index: number): boolean {
+  const isTitleCase = !hasLowerCaseWord && words.length > MAX_CAPITALIZED_WORDS
+  return !isTitleCase && /^\p{Lu}(?:$|.*\p{Ll})/u.test(words[index]?.text ?? '')
 }
 
 export function isSurname({ words, lexicon }: Utterance, index: number): boolean {

@@ -72,6 +72,7 @@ it('ignores spacing, letter case, apostrophe style and Unicode composition', () 
     "Call José's work number",
     "Text Renée don't wait up",
     'Give Uncle Ray a call',
+    'Нагадай Ярині полити квіти',
     "Напиши Мар'яні що я її чекаю",
     'Зателефонуй Андрієві на мобільний'
   )
@@ -79,6 +80,7 @@ it('ignores spacing, letter case, apostrophe style and Unicode composition', () 
     (text: string) => ` ${text.replaceAll(' ', '\u00a0 \t')}\n`,
     (text: string) => text.toLowerCase(),
     (text: string) => text.toUpperCase(),
+    (text: string) => text.replace(/\s\p{Ll}/gu, (initial) => initial.toUpperCase()),
     (text: string) => text.replaceAll("'", '’'),
     (text: string) => text.normalize('NFD'),
   ])

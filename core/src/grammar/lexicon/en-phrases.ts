@@ -48,6 +48,7 @@ export const ENGLISH_PHRASES: CommandPhrases = {
     'please|pls|plz|for (me|us)|[right] now|right away|straight away|immediately|at once',
     'real quick|quickly|asap|again|back|one more time|er|ah|hmm'
   ),
+  nameFillers: createPhraseSet("what's (his|her) name|you know|like"),
   callClosings: createPhraseSet(
     'thanks|thank you|up|instead|then|ok|okay|quick|directly|as soon as possible',
     "(will|would|can|could) you|if you (can|could|would|don't mind)",
@@ -82,8 +83,17 @@ export const ENGLISH_PHRASES: CommandPhrases = {
     ['wish', { features: TELL, isUsuallyNoun: true }],
     ['ask|check with|find out from|(would|do) you mind asking', { features: ASK }],
     ['remind', { features: REMIND }],
-    ['let', { features: TELL, particle: createPhraseSet('know') }],
-    ['get [me]', { features: CALL, particle: createPhraseSet('on the (phone|line|horn)') }],
+    ['let', { features: TELL, particle: new PhraseTable([['know', {}]]) }],
+    [
+      'get [me]',
+      {
+        features: CALL,
+        particle: new PhraseTable([
+          ['on the (phone|line|horn)', CALL],
+          [`on (${FACETIME_NAME}|[a] video [call])`, FACETIME],
+        ]),
+      },
+    ],
     ['send [out|off|over]|say', { features: MESSAGE, needsObject: true, allowsBodyFirst: true }],
     [
       'shoot|drop|leave|compose|draft|type [up|out]|dictate|fire off',
@@ -223,7 +233,7 @@ export const ENGLISH_PHRASES: CommandPhrases = {
     ['stop', 'ambiguous'],
   ]),
   messageCancellations: createPhraseSet(
-    `(wait [no]|no wait|actually [no]|oh) (${CANCEL}|don't send [it|that|this])`,
+    `(wait [no]|no wait|actually [no]|oh|never mind) (${CANCEL}|don't send [it|that|this])`,
     "no (cancel [that]|scratch that|don't send (it|that))|cancel (the|that|this) (message|text)"
   ),
 }

@@ -17,7 +17,7 @@ export interface Verb {
   /** True when only an object makes the verb a command: "give ... a call", "send ... a text". */
   needsObject?: boolean
   /** The second half of a split verb, required after the name: "let ... know". */
-  particle?: PhraseSet
+  particle?: PhraseTable<Features>
   /** True when the body may precede the name: "say hello to Anna". */
   allowsBodyFirst?: boolean
   /** True when the word more often starts a statement, as in "WhatsApp keeps crashing". */
@@ -32,6 +32,8 @@ export interface CommandPhrases {
   preambles: PhraseSet
   /** Politeness and urgency around the name. */
   fillers: PhraseSet
+  /** Said before a name while recalling it. */
+  nameFillers: PhraseSet
   /** Ignored after a call, although they would be the body of a message: "thanks". */
   callClosings: PhraseSet
   verbs: PhraseTable<Verb>

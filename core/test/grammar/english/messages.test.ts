@@ -154,6 +154,7 @@ it.each([
 
 it.each([
   ["Call Tess no wait text her that I'm driving", 'Tess', "I'm driving"],
+  ["Text Hugo no Beatriz I'm outside", 'Beatriz', "I'm outside"],
   ['Tell Marco, sorry, Tess that I left', 'Tess', 'I left'],
   ['text marco I mean tess dinner is ready', 'tess', 'dinner is ready'],
   ['Tell Marco to come at six, no, seven', 'Marco', 'to come at seven'],
@@ -184,6 +185,8 @@ it.each([
 
 it.each([
   ['Tell Marco I said no, really', 'I said no, really'],
+  ["Text Mom sorry Mom I'm late", "sorry Mom I'm late"],
+  ["text dad no school it's snowing", "no school it's snowing"],
   ['Text Marco no', 'no'],
   ['Text Marco sorry I missed your call', 'sorry I missed your call'],
   ['Text Marco no wait for me at the gate', 'no wait for me at the gate'],
