@@ -1,5 +1,6 @@
 import {
   capitalizeWord,
+  createPunctuation,
   getKey,
   isSentenceStart,
   isSentenceTerminator,
@@ -87,12 +88,6 @@ function terminateSentence(tokens: BodyToken[], terminator: '.' | '?'): BodyToke
   const endsInAbbreviation = /^[ap]\.m$/.test(getKey(tokens, tokens.length - 2))
   return [
     ...(replacesPeriod && !endsInAbbreviation ? tokens.slice(0, -1) : tokens),
-    {
-      text: terminator,
-      key: terminator,
-      kind: 'punctuation',
-      hasLeadingSpace: false,
-      isRecipient: false,
-    },
+    createPunctuation(terminator),
   ]
 }

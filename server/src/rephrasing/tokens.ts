@@ -36,15 +36,21 @@ export function tokenizeBody(text: string): BodyToken[] {
   return tokens
 }
 
+export function createPunctuation(mark: string): BodyToken {
+  return { text: mark, key: mark, kind: 'punctuation', hasLeadingSpace: false, isRecipient: false }
+}
+
 export function renderTokens(tokens: readonly BodyToken[]): string {
   return tokens
     .map((token, index) => (index > 0 && token.hasLeadingSpace ? ` ${token.text}` : token.text))
     .join('')
 }
 
-/** Returns a copy of `token` with lower-case `key` as its text, keeping an initial capital. */
+/** Returns a copy of `token` with lower-case `key` as its text, in the letter case of `token`. */
 export function replaceWord(token: BodyToken, key: string): BodyToken {
-  return { ...token, key, text: isCapitalized(token) ? capitalizeWord(key) : key }
+  if (!isCapitalized(token)) return { ...token, key, text: key }
+  const isUpperCase = token.text === token.text.toUpperCase()
+  return { ...token, key, text: isUpperCase ? key.toUpperCase() : capitalizeWord(key) }
 }
 
 /** Capitalizes a lower-case word. Mixed-case words ("iPhone") and addresses are unchanged. */

@@ -8,6 +8,7 @@ import {
   isNominativePronoun,
   OBJECT_PRONOUNS,
   splitClitic,
+  WH_WORDS,
 } from './function-words.ts'
 import { getBaseForm, getPrimaryTag, hasTag } from './lexicon.ts'
 
@@ -98,6 +99,7 @@ function isInverted(
 ): boolean {
   const previousKey = getKey(tokens, subjectIndex - 1)
   if (!AUXILIARIES.has(previousKey)) return false
+  if (subjectIndex === 1 || WH_WORDS.has(getKey(tokens, subjectIndex - 2))) return true
   if (isFiniteVerb(tokens, verbIndex)) return false
   if (previousKey !== 'is' && previousKey !== 'was') return true
   const verb = getKey(tokens, verbIndex)

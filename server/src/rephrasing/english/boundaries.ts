@@ -1,5 +1,6 @@
 import { getRecentKeys, type Segment, type SegmentBoundary } from '../segments.ts'
 import {
+  createPunctuation,
   createWordSet,
   getKey,
   isSentenceStart,
@@ -8,8 +9,8 @@ import {
   skipWhile,
   type BodyToken,
 } from '../tokens.ts'
-import { findFiniteVerb } from './clause-structure.ts'
-import { COORDINATORS, DETERMINERS, isSubjectPronoun, WH_WORDS } from './function-words.ts'
+import { findFiniteVerb, startsDefiniteSubject } from './clause-structure.ts'
+import { COORDINATORS, WH_WORDS } from './function-words.ts'
 import { hasTag } from './lexicon.ts'
 import { classifyMood } from './mood.ts'
 import { describePronoun } from './pronouns.ts'
@@ -81,7 +82,19 @@ function matchReportingVerb(
     if (getKey(tokens, contentIndex) === 'that') contentIndex += 1
     if (findFiniteVerb(tokens, contentIndex) === null) return null
   }
-  return { mood, conjunction: null, contentIndex }
+  return {
+    mood,
+    conjunction: endsInCondition(current) ? [createPunctuation(',')] : null,
+    contentIndex,
+  }
+}
+
+/** In "if he is, tell him to call" the new speech act completes the sentence before it. */
+function endsInCondition(segment: Segment): boolean {
+  const keys = getRecentKeys(segment)
+  const isConditionalSentence =
+    !segment.isIntroduced && keys[0] === 'if' && !isSentenceTerminator(keys.at(-1) ?? '')
+  return isConditionalSentence || keys.at(-2) === 'if'
 }
 
 /** True when the verb at `verbIndex` belongs to the message: "I'll call and ask if it's open". */
@@ -117,10 +130,9 @@ function isFurtherStatement(
   index: number,
   current: Segment
 ): boolean {
-  const subject = getKey(tokens, index + 1)
   return (
     getKey(tokens, index) === 'that' &&
-    (isSubjectPronoun(subject) || DETERMINERS.has(subject) || subject.startsWith('there')) &&
+    startsDefiniteSubject(tokens, index + 1) &&
     !getRecentKeys(current).some((key) => NESTED_REPORT_MARKERS.has(key))
   )
 }

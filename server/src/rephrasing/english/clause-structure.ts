@@ -15,6 +15,7 @@ import { isPersonWord } from './people.ts'
 
 /** After a pronoun, these extend the subject: "he and Maria", "you guys". */
 const COMPOUND_SUBJECT_WORDS = createWordSet('and or guys')
+const PRONOMINAL_DETERMINERS = createWordSet('this that these those all both')
 const OTHER_SUBJECTS = createWordSet('there everyone everybody everything')
 const RELATIVE_PRONOUNS = createWordSet('that who which')
 const WH_PRONOUNS = createWordSet('who what which whose')
@@ -60,6 +61,17 @@ export function findFiniteVerb(tokens: readonly BodyToken[], subjectIndex: numbe
   return findVerbAfterNounPhrase(tokens, subjectIndex) ?? findNounClitic(tokens, subjectIndex)
 }
 
+export function startsDefiniteSubject(tokens: readonly BodyToken[], index: number): boolean {
+  const key = getKey(tokens, index)
+  return (
+    isSubjectPronoun(key) ||
+    hasVerbClitic(key) ||
+    DETERMINERS.has(key) ||
+    OTHER_SUBJECTS.has(key) ||
+    isPersonWord(tokens, index)
+  )
+}
+
 function findVerbAfterNounPhrase(tokens: readonly BodyToken[], start: number): number | null {
   const limit = Math.min(tokens.length, start + MAX_SCAN_LENGTH)
   let ambiguousIndex: number | null = null
@@ -73,7 +85,7 @@ function findVerbAfterNounPhrase(tokens: readonly BodyToken[], start: number): n
       break
     } else if (AUXILIARIES.has(key) && previousKey !== 'to') {
       return index
-    } else if (canEndSubject(previousKey) && agreesWithSubject(key, previousKey)) {
+    } else if (canEndSubject(previousKey) && agreesWithSubject(tokens, index)) {
       const nextKey = getKey(tokens, index + 1)
       if (AUXILIARIES.has(nextKey)) continue
       const hasObject = DETERMINERS.has(nextKey) || OBJECT_PRONOUNS.has(nextKey)
@@ -104,15 +116,18 @@ function findRelativeClauseVerb(tokens: readonly BodyToken[], start: number): nu
 }
 
 function canEndSubject(key: string): boolean {
-  if (/^(?:this|that|these|those|all|both)$/.test(key)) return true
+  if (PRONOMINAL_DETERMINERS.has(key)) return true
   return !DETERMINERS.has(key) && !PREPOSITIONS.has(key) && key !== 'and' && !key.endsWith("'s")
 }
 
-function agreesWithSubject(verb: string, previousKey: string): boolean {
+function agreesWithSubject(tokens: readonly BodyToken[], verbIndex: number): boolean {
+  const verb = getKey(tokens, verbIndex)
   if (isInflectedFiniteVerb(verb) || hasTag(verb, 'VBD')) return true
-  if (PREPOSITIONS.has(verb) && verb !== 'like') return false
+  const previousKey = getKey(tokens, verbIndex - 1)
   const canBePlural =
-    hasTag(previousKey, 'NNS') || isMedialAdverb(previousKey) || previousKey === 'i'
+    hasTag(previousKey, 'NNS') ||
+    isMedialAdverb(previousKey) ||
+    getKey(tokens, verbIndex - 2) === 'and'
   return /^VBP?$/.test(getPrimaryTag(verb)) || (canBePlural && hasTag(verb, 'VB', 'VBP'))
 }
 
@@ -141,17 +156,8 @@ function continuesWhPhrase(tokens: readonly BodyToken[], index: number): boolean
   if (isSubjectPronoun(key) || DETERMINERS.has(key)) return false
   if (isNominativePronoun(getKey(tokens, index + 1)))
     return hasTag(key, 'NN', 'NNS', 'CD', 'JJR', 'RBR')
-  if (WH_NOUNS.has(previousKey) || startsDefiniteSubject(tokens, index)) return false
+  if (WH_NOUNS.has(previousKey)) return false
+  // "which" needs a noun, so a name after it is a modifier: "which Costco location".
+  if (startsDefiniteSubject(tokens, index) && previousKey !== 'which') return false
   return /^(?:NN|JJ|CD)/.test(getPrimaryTag(key))
-}
-
-function startsDefiniteSubject(tokens: readonly BodyToken[], index: number): boolean {
-  const key = getKey(tokens, index)
-  return (
-    isSubjectPronoun(key) ||
-    hasVerbClitic(key) ||
-    DETERMINERS.has(key) ||
-    OTHER_SUBJECTS.has(key) ||
-    isPersonWord(tokens, index)
-  )
 }

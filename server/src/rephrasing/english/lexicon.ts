@@ -14,14 +14,14 @@ const CATEGORIES = new Map(
 
 /** Verbs that are newer than WordNet. */
 const MODERN_VERBS = createWordSet('text facetime venmo whatsapp skype uber rsvp unsubscribe')
-const CLOSED_CLASS_TAGS = createWordSet('DT CC TO PRP PRP$')
+const CLOSED_CLASS_TAGS = createWordSet('DT CC IN TO PRP PRP$')
 const SHORT_VOWEL_STEM = /^[^aeiou]+[aeiou][^aeiouwxy]$/
 
 /** Returns the Penn Treebank tags that `key` can have, the most frequent first. */
 export function getTags(key: string): readonly string[] {
   const tags = winkLexicon.lexicon[key] ?? guessTags(key)
   // The further tags of a closed-class word are noise from the corpus: "a" is listed as a participle.
-  return CLOSED_CLASS_TAGS.has(tags[0] ?? '') ? tags.slice(0, 1) : tags
+  return CLOSED_CLASS_TAGS.has(tags[0] ?? '') && key !== 'like' ? tags.slice(0, 1) : tags
 }
 
 export function getPrimaryTag(key: string): string {
@@ -52,7 +52,7 @@ export function getBaseForm(key: string): string {
 }
 
 function guessTags(key: string): readonly string[] {
-  if (/^\d/.test(key)) return ['CD']
+  if (/^\d/.test(key) || getCategories(key).includes('Cardinal')) return ['CD']
   if (!/^\p{L}/u.test(key)) return []
   if (getBaseForm(key) === key) {
     if (key.endsWith('ly') && !getCategories(key).some((tag) => tag !== 'Adverb')) return ['RB']

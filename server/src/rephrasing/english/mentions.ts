@@ -9,7 +9,7 @@ import {
   isClauseOpener,
   splitClitic,
 } from './function-words.ts'
-import { getBaseForm, getPrimaryTag } from './lexicon.ts'
+import { getBaseForm, getPrimaryTag, hasTag } from './lexicon.ts'
 import { createPersonMention } from './people.ts'
 import { describePronoun } from './pronouns.ts'
 
@@ -17,6 +17,8 @@ const SPEAKER_PRONOUNS = createWordSet('i we me us')
 const OTHER_SUBJECTS = createWordSet('there someone somebody anyone anybody everyone nobody')
 /** Words that take a clause with no "that". */
 const BRIDGE_WORDS = createWordSet('say think know hope hear guess believe sure')
+/** At the start of a body these omit "I" ("miss her"); any other verb there is an imperative. */
+const ELLIPTICAL_VERBS = createWordSet('love miss see thank meet hope wish need')
 /** After one of these, a request describes what someone else does: "ask Mike if he can". */
 const DELEGATING_VERBS = createWordSet('ask tell remind see')
 /** In a request these phrases qualify the recipient's own action, whoever else was mentioned. */
@@ -42,6 +44,8 @@ export function listMentions(tokens: readonly BodyToken[], firstMood: Mood): Men
       if (getKey(tokens, index + 1) === 'to') mentions.push(CLAUSE_START)
     } else if (SPEAKER_PRONOUNS.has(key)) {
       mentions.push({ type: 'subject', referent: 'speaker' })
+    } else if (index === 0 && startsWithImperative(tokens)) {
+      mentions.push({ type: 'subject', referent: 'recipient' })
     } else if (startsClause(tokens, index)) {
       mentions.push(CLAUSE_START)
     } else if (getPrimaryTag(key) === 'NNS' && token.text === token.key) {
@@ -61,6 +65,12 @@ function getAntecedentsInRequest(
   const phrase = getPhrase(tokens, pronounIndex - 1)
   if (AVAILABILITY_PHRASE.test(phrase)) return 'none'
   return ERRAND_PHRASE.test(phrase) ? 'salient' : 'any'
+}
+
+function startsWithImperative(tokens: readonly BodyToken[]): boolean {
+  const verb = getKey(tokens, 0)
+  const isBaseForm = hasTag(verb, 'VB') && getBaseForm(verb) === verb
+  return isBaseForm && !ELLIPTICAL_VERBS.has(verb) && describePronoun(tokens, 1)?.role === 'object'
 }
 
 function startsClause(tokens: readonly BodyToken[], index: number): boolean {

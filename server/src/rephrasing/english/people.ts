@@ -32,7 +32,10 @@ const FEMININE_NOUNS = createWordSet(`
 `)
 const MASCULINE_NAMES = createWordSet('bill bob chuck frank grant jack mark max nick ray rob will')
 const FEMININE_NAMES = createWordSet('april dawn faith grace hope joy june rose sue victoria')
-const UNISEX_NAMES = createWordSet('alex ali chris dana jess jo kim lee robin sam sasha terry')
+const UNISEX_NAMES = createWordSet(`
+  alex ali andy angel ashley cameron chris dana jackie jean jess jo kelly kim lee leslie riley robin
+  ronnie sam sandy sasha terry tracy
+`)
 const PLURAL_RECIPIENTS = createWordSet('parents grandparents folks kids neighbors neighbours and')
 const OTHER_ANIMATE_NOUNS = createWordSet(`
   cousin kid roommate neighbour nurse coach client vet dentist babysitter buddy dog puppy cat kitten
@@ -57,8 +60,11 @@ export function createPersonMention(
 ): NounMention | null {
   if (!isPersonWord(tokens, index) || continuesName(tokens, index)) return null
   const end = skipWhile(tokens, index + 1, (_key, wordIndex) => continuesName(tokens, wordIndex))
-  if (COMPOUND_HEADS.has(getKey(tokens, end)) || getPhrase(tokens, index - 2).startsWith('at the '))
-    return null
+  // "at the dentist" names a place, and "Tom and I" is part of the speaker's side.
+  const isPlace = getPhrase(tokens, index - 2).startsWith('at the ')
+  const includesSpeaker =
+    getPhrase(tokens, end).startsWith('and i ') && isSentenceStart(tokens, index)
+  if (isPlace || includesSpeaker || COMPOUND_HEADS.has(getKey(tokens, end))) return null
 
   const keys = tokens.slice(index, end).map(({ key }) => splitClitic(key).host)
   const gender = keys.map(getWordGender).find((value) => value !== null) ?? null

@@ -22,8 +22,9 @@ const GIFT_NOUNS = createWordSet(`
 `)
 /** Verbs that take an object and a bare infinitive: "let her know". */
 const CAUSATIVE_VERBS = createWordSet('let make help')
-const PERCEPTION_VERBS = createWordSet('see hear watch have')
+const PERCEPTION_VERBS = createWordSet('see hear watch')
 const TRANSPORT_VERBS = createWordSet('drive take walk bring get send want need welcome')
+const ACTIVITY_GERUNDS = createWordSet('shopping dancing swimming fishing camping skiing bowling')
 const DEICTIC_ADJECTIVES = createWordSet('next last first')
 const TIME_NOUNS = createWordSet('week weekend month year night time thing summer winter')
 const DURATION_NOUNS = createWordSet('times minutes hours days')
@@ -45,6 +46,7 @@ export function isPossessiveHer(tokens: readonly BodyToken[], index: number): bo
   if (next.key === 'home') return !TRANSPORT_VERBS.has(verb) || isNoun(afterNextKey)
   if (next.key === 'back')
     return PREPOSITIONS.has(previousKey) || verb === 'hurt' || isNoun(afterNextKey)
+  if (verb === 'take' && ACTIVITY_GERUNDS.has(next.key)) return isNoun(afterNextKey)
   if (DEICTIC_ADJECTIVES.has(next.key) && TIME_NOUNS.has(afterNextKey)) return false
   if (CAUSATIVE_VERBS.has(verb) && hasTag(next.key, 'VB') && next.key !== 'bed') return false
   if (PERCEPTION_VERBS.has(verb) && getPrimaryTag(next.key) === 'VB') return false

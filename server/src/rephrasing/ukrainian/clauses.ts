@@ -1,4 +1,10 @@
-import { createWordSet, getKey, isSentenceTerminator, type BodyToken } from '../tokens.ts'
+import {
+  createWordSet,
+  getKey,
+  getPhrase,
+  isSentenceTerminator,
+  type BodyToken,
+} from '../tokens.ts'
 import { getAdjectivePlural } from './adjectives.ts'
 import type { VerbForm } from './conjugation.ts'
 import {
@@ -30,6 +36,10 @@ const SUBJECTS: Clause['subject'][] = ['none', 'possible', 'other', 'recipient']
 const NEUTER_PRONOUNS = createWordSet('все усе це щось')
 const POSTVERBAL_PRONOUNS = createWordSet('він вона воно вони хтось')
 const PARENTHETICAL_WORDS = createWordSet('будь ласка мабуть напевно звісно здається')
+
+/** Fixed phrases in which a subordinating word opens no clause. */
+const ADVERBIAL_PHRASE =
+  /^(?:а?ні (?:в|з|про|за) \S+|як (?:можна|слід|завжди)|поки що|(?:щоб|хай) поки|тільки що)(?= )/
 
 /** Splits `tokens` into clauses, which cover all of them. */
 export function splitClauses(tokens: readonly BodyToken[]): Clause[] {
@@ -92,7 +102,13 @@ function isClauseConnector(tokens: readonly BodyToken[], index: number): boolean
   if (key === ',') {
     return ![-1, 1].some((offset) => PARENTHETICAL_WORDS.has(getKey(tokens, index + offset)))
   }
-  return COORDINATORS.has(key) || isClauseOpener(key) || isSentenceTerminator(key)
+  if (!isClauseOpener(key)) return COORDINATORS.has(key) || isSentenceTerminator(key)
+  return ![-2, -1, 0].some((offset) => {
+    const wordCount = ADVERBIAL_PHRASE.exec(getPhrase(tokens, index + offset))?.[0].split(
+      ' '
+    ).length
+    return wordCount !== undefined && wordCount > -offset
+  })
 }
 
 /** A third-person pronoun can follow its verb ("чи зможе вона"); "я" after a verb starts a clause. */

@@ -57,7 +57,7 @@ export const GUESSED_ENDINGS: Declension = [
   [/[ая]$/, 'feminine', 'nominative'],
   [/[ую]$/, 'feminine', 'accusative'],
   [/[иії]$/, 'plural', 'nominative', 'accusative'],
-  [/[б-щь]$/, 'masculine', 'nominative', 'accusative'],
+  [/[б-щьa-z]$/, 'masculine', 'nominative', 'accusative'],
 ]
 
 /** Returns the endings that the stem of `lemma` takes. */

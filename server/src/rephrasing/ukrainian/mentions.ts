@@ -1,6 +1,7 @@
 import type { Mention } from '../coreference.ts'
 import { getKey, type BodyToken } from '../tokens.ts'
 import { isReportingVerb } from './boundaries.ts'
+import { readVerbForm } from './clauses.ts'
 import { COORDINATORS, isClauseOpener, PREDICATIVES, SPEAKER_PRONOUNS } from './function-words.ts'
 import { createNounMention } from './noun-mentions.ts'
 import { describePronoun } from './pronouns.ts'
@@ -8,9 +9,9 @@ import { getVerbForm } from './verbs.ts'
 
 // Beside these verbs a pronoun denotes a person, so an earlier inanimate noun is no antecedent.
 const PERSONAL_OBJECT_VERB =
-  /^(?:люб|коха|цілу|обійма|обніма|суму|скуч|пиша|віта|запрош|запрос|зустрін|підвез|набер|поговор)/
+  /^(?:люб|коха|цілу|обійма|обніма|суму|скуч|пиша|віта|запрош|запрос|зустрін|підвез|набер|поговор|(?:за|при)?(?:їд|йд)|ід[уе])/
 const PERSONAL_SUBJECT_VERB =
-  /^(?:хоч|хоті|забу[влд]|зна[єв]|знала|прос|обіця|каза|забра|забира|спуска|заход|зайти|взят|подзвон|замовл|шука)/
+  /^(?:хоч|хоті|забу[влд]|зна[єв]|знала|прос|обіця|каза|забра|забира|спуска|заход|приход|зайти|взят|подзвон|замовл|шука)/
 
 /** Lists the nouns, pronouns and clause starts of `tokens` in order. */
 export function listMentions(tokens: readonly BodyToken[]): Mention[] {
@@ -36,6 +37,9 @@ function createMention(tokens: readonly BodyToken[], index: number): Mention | n
   if (noun) return noun
   if (SPEAKER_PRONOUNS.has(key) || getVerbForm(key) === 'firstPerson') {
     return { type: 'subject', referent: 'speaker' }
+  }
+  if (readVerbForm(tokens, index) === 'imperative' && !isReportingVerb(key)) {
+    return { type: 'subject', referent: 'recipient' }
   }
   return index > 0 && startsClause(tokens, index) ? { type: 'subject', referent: 'unknown' } : null
 }

@@ -1,7 +1,8 @@
 import type { Mood } from '../segments.ts'
 import { createWordSet, getKey, MAX_SCAN_LENGTH, skipWhile, type BodyToken } from '../tokens.ts'
 import type { ReportingFrame } from '../types.ts'
-import { readVerbForm, splitClauses } from './clauses.ts'
+import { getAdjectivePlural } from './adjectives.ts'
+import { hasPreverbalSubject, splitClauses, type Clause } from './clauses.ts'
 import type { VerbForm } from './conjugation.ts'
 import {
   isInvariableWord,
@@ -41,15 +42,27 @@ function isRequest(tokens: readonly BodyToken[], frame: ReportingFrame): boolean
 }
 
 function isInfinitiveRequest(tokens: readonly BodyToken[], frame: ReportingFrame): boolean {
-  const verbIndex = skipWhile(tokens, 0, (key) => isInvariableWord(key) || key === ',')
-  if (readVerbForm(tokens, verbIndex) !== 'infinitive') return false
   const [clause] = splitClauses(tokens)
-  if (clause?.verb?.index !== verbIndex) return false
+  if (clause?.verb?.form !== 'infinitive' || clause.opener !== '') return false
+  const verbIndex = clause.verb.index
+  // After "напиши" a verbless statement is as likely: "на вечерю смажити нічого".
+  const isInitial =
+    verbIndex === skipWhile(tokens, 0, (key) => isInvariableWord(key) || key === ',')
+  if (!isInitial && (frame.verbClass === 'send' || hasPreverbalPredicate(tokens, clause)))
+    return false
   const isQuestion = ['чи', '?'].includes(getKey(tokens, clause.end))
   const isStatement =
     tokens.slice(0, clause.end).some(({ key }) => PREDICATIVES.has(key)) ||
     (frame.verbClass === 'send' && EVALUATIVE_ADVERBS.has(getKey(tokens, verbIndex + 1)))
   return !isStatement && !(isQuestion && !takesQuestion(getKey(tokens, verbIndex)))
+}
+
+/** True when the infinitive depends on an earlier word: "її черга мити посуд", "радий допомогти". */
+function hasPreverbalPredicate(tokens: readonly BodyToken[], clause: Clause): boolean {
+  return (
+    hasPreverbalSubject(tokens, clause) ||
+    tokens.slice(0, clause.verb?.index).some(({ key }) => getAdjectivePlural(key) !== null)
+  )
 }
 
 /** In "перевірити чи зачинені двері" the question is the verb's object. */

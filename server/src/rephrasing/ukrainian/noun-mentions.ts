@@ -30,6 +30,8 @@ const GENDERS: Gender[] = ['masculine', 'feminine', 'plural']
 export function createNounMention(tokens: readonly BodyToken[], index: number): NounMention | null {
   const key = getKey(tokens, index)
   if (NON_REFERENTIAL_WORDS.has(key) || getAdjectivePlural(key)) return null
+  // "ми з Олею" is part of the speaker's side, not a separate antecedent.
+  if (getKey(tokens, index - 2) === 'ми' && getKey(tokens, index - 1) === 'з') return null
   const isListed = lookUpNoun(key).length > 0
   if (!isListed && isName(tokens, index)) return createNameMention(tokens, index)
   if (!isListed && isModifier(key)) return null

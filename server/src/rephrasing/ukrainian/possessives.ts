@@ -145,7 +145,9 @@ function followsSubjectAndVerb(tokens: readonly BodyToken[], index: number): boo
 
 function listLikelyCases(tokens: readonly BodyToken[], index: number): readonly Case[] {
   const previousKey = getKey(tokens, index - 1)
-  if (previousKey.startsWith('нема')) return ['genitive']
+  const isNegated = getKey(tokens, index - 2) === 'не' && getVerbForm(previousKey) !== null
+  if (isNegated || previousKey.startsWith('нема'))
+    return ['genitive', 'accusative', 'nominative', 'dative']
   const directCases: Case[] = getVerbForm(previousKey)
     ? ['accusative', 'nominative']
     : ['nominative', 'accusative']

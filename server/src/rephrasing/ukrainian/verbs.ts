@@ -21,18 +21,19 @@ export interface Verb {
 const MAX_VERB_LENGTH = 30
 const PREFIXES =
   /^(?:ви|віді?|до|за|зі|наді?|на|недо|обі?|перед?|піді?|по|пред|при|про|розі?|[ув]ві|[вузо]|с(?=п|$)){0,2}'?$/
+const UNPREFIXABLE_VERBS = createWordSet('піти стерти іти')
 const SUFFIXED_VERB = /^(.{2,}[ую])(вати|вав|вал[аои]|є|єш|ємо|єте|ю|ють|й|йте)$/
 const NUMERAL = /(?:п'|дев'|дес|дц)ять$/
 /** Words of other classes that are spelled like a verb form and are the more common reading. */
 const HOMOGRAPHS = createWordSet(`
-  вдало вздовж видів вистав витік витяг відомий відрив відтік віти водій вплив вправ впродовж
-  вусів держав діла діло діти довший доросла досконала досконало завжди заводів замала замало
-  замів запити заповіти застав злив зошити зрив зрозуміло коли крила крило мастила мати мер мети
-  мила мило мов нагрів надій надію назавжди напоїв настроїв ніс оберіг обіг обігрів обідів обрив
-  обсяг оглядів одяг олив охоче пекло перебіг переводів переглядів підрив підстав пік повз
-  поглядів покрив постер потік потяг прав правила правило предмети приводів приплив приправ
-  пристроїв прозорий прорив проспекти простати розмір свою сну спірне справ стяг товариш три узвіз
-  уздовж упродовж усне
+  вдало вздовж видів вистав витік витяг відлив відомий відрив відтік віти водій вплив вправ
+  впродовж вусів держав діла діло діти довший доросла досконала досконало завжди заводів замала
+  замало замів запити заповіти застав злив зошити зрив зрозуміло карати коли крила крило мастила
+  мати мер мети мила мило мов нагрів надій надію назавжди напоїв нарив настроїв ніс оберіг обіг
+  обігрів обідів обрив обсяг оглядів одяг олив оправ охоче пекло перебіг переводів переглядів
+  переправ підрив підстав пік повз поглядів покрив постер потік потяг прав правила правило
+  предмети привидів приводів приплив приправ пристроїв прозорий прорив проспекти простати розмір
+  свою сну спірне справ стяг товариш три узвіз уздовж упродовж усне
 `)
 
 /** Endings that identify a verb form whatever its root. */
@@ -58,9 +59,9 @@ export function analyzeVerb(key: string): Verb | null {
   // The longest root wins: "вирішити" is ви-рішити, not вирі-шити.
   for (let rootStart = 0; rootStart < word.length - 1; rootStart += 1) {
     const entry = (rootStart > 0 ? PREFIXED_FORMS : FORMS).get(word.slice(rootStart))
-    if (entry && isPrefixOf(word, rootStart)) {
-      return { ...entry, prefix: word.slice(0, rootStart), reflexiveSuffix }
-    }
+    const prefix = word.slice(0, rootStart)
+    if (entry && canAttachPrefix(prefix, entry.paradigm))
+      return { ...entry, prefix, reflexiveSuffix }
   }
   const [, stem, ending = ''] = SUFFIXED_VERB.exec(word) ?? []
   const form = SUFFIXED_VERB_FORMS.get(ending)
@@ -113,10 +114,11 @@ function splitReflexive(key: string): { word: string; reflexiveSuffix: string } 
   return { word: key.slice(0, -2).replace(/([еє])ть$/, '$1'), reflexiveSuffix: key.slice(-2) }
 }
 
-function isPrefixOf(word: string, rootStart: number): boolean {
-  const prefix = word.slice(0, rootStart)
-  // The prefix с- occurs only before к, п, т, ф and х.
-  return (
-    PREFIXES.test(prefix) && (!prefix.endsWith('с') || 'кптфх'.includes(word.charAt(rootStart)))
-  )
+function canAttachPrefix(prefix: string, { infinitive, thirdSingular }: Paradigm): boolean {
+  if (prefix === '') return true
+  if (UNPREFIXABLE_VERBS.has(infinitive) || !PREFIXES.test(prefix)) return false
+  // The і of a prefix drops when the root gains a vowel (увібрати, вбере), so those verbs are listed.
+  if (prefix.endsWith('і'))
+    return infinitive.charAt(1) === thirdSingular.charAt(1) || infinitive === 'йти'
+  return !prefix.endsWith('с') || 'кптфх'.includes(infinitive.charAt(0))
 }
