@@ -12,7 +12,7 @@ const MAX_DOT_COUNT = 5
 
 export function AllowanceBadge(): ReactNode {
   const { t } = useTranslation()
-  const { limit, remainingCount } = useAllowance()
+  const { limit, remainingCount, hasCommandsLeft } = useAllowance()
 
   if (limit === Infinity) {
     return (
@@ -24,7 +24,11 @@ export function AllowanceBadge(): ReactNode {
   }
   return (
     <Badge
-      label={t('allowance.remaining', { remainingCount })}
+      label={
+        hasCommandsLeft
+          ? t('allowance.remaining', { remainingCount })
+          : t('allowance.noneRemaining')
+      }
       leading={
         limit <= MAX_DOT_COUNT && <AllowanceDots dotCount={limit} filledCount={remainingCount} />
       }

@@ -54,5 +54,5 @@ export function formatActionAndChannel(t: TFunction, entry: HistoryEntry): strin
 }
 
 export function formatSpokenText(t: TFunction, entry: HistoryEntry): string {
-  return t('history.quotation', { text: entry.spokenText.slice(0, PREVIEW_LENGTH) })
+  return t('common.quoted', { text: entry.spokenText.slice(0, PREVIEW_LENGTH) })
 }

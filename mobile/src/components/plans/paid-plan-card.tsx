@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { Button } from '@/components/ui/button'
+import { Callout } from '@/components/ui/callout'
 import type { BillingFlow, PurchaseStatus } from '@/flow/billing-flow'
 import { useAllowance } from '@/lib/use-allowance'
 import { PlanCard } from './plan-card'
-import { PlanMessage } from './plan-message'
 
 interface PaidPlanCardProps {
   tier: PaidTier
@@ -40,8 +40,10 @@ export function PaidPlanCard({
     <PlanCard tier={tier} product={product} isHighlighted={isHighlighted}>
       {isUpgrade(currentTier, tier) && (
         <>
-          {purchaseStatus === 'failed' && <PlanMessage isError text={t('plans.purchaseFailed')} />}
-          {purchaseStatus === 'pending' && <PlanMessage text={t('plans.purchasePending')} />}
+          {purchaseStatus === 'failed' && (
+            <Callout variant="error" message={t('plans.purchaseFailed')} />
+          )}
+          {purchaseStatus === 'pending' && <Callout message={t('plans.purchasePending')} />}
           <Button
             variant={isHighlighted ? 'primary' : 'outline'}
             label={t('plans.purchase', { tier: t(`plans.tiers.${tier}`) })}

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { useStore } from 'zustand'
 import { Button } from '@/components/ui/button'
+import { Callout } from '@/components/ui/callout'
 import { Text } from '@/components/ui/text'
 import type { BillingFlow } from '@/flow/billing-flow'
 import { PaidPlanCard } from './paid-plan-card'
 import { PlanCard } from './plan-card'
-import { PlanMessage } from './plan-message'
 import { PurchaseSuccess } from './purchase-success'
 
 export function PlanOffers({ billingFlow }: { billingFlow: BillingFlow }): ReactNode {
@@ -21,14 +21,11 @@ export function PlanOffers({ billingFlow }: { billingFlow: BillingFlow }): React
   return (
     <ScrollView contentContainerClassName="grow gap-3 px-4 pb-4">
       {catalog.status === 'failed' && (
-        <PlanMessage isError text={t('plans.pricesFailed')}>
-          <Button
-            variant="outline"
-            size="small"
-            label={t('common.tryAgain')}
-            onPress={billingFlow.loadProducts}
-          />
-        </PlanMessage>
+        <Callout
+          variant="error"
+          message={t('plans.pricesFailed')}
+          action={{ label: t('common.tryAgain'), onPress: billingFlow.loadProducts }}
+        />
       )}
       <PlanCard tier="free" />
       <PaidPlanCard tier="medium" billingFlow={billingFlow} onPurchase={setPurchasedTier} />

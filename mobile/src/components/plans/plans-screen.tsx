@@ -4,9 +4,9 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import { Screen } from '@/components/screen/screen'
+import { Callout } from '@/components/ui/callout'
 import { useRuntime } from '@/lib/use-runtime'
 import { PlanCard } from './plan-card'
-import { PlanMessage } from './plan-message'
 import { PlanOffers } from './plan-offers'
 
 export function PlansScreen(): ReactNode {
@@ -20,7 +20,7 @@ export function PlansScreen(): ReactNode {
         <PlanOffers billingFlow={billingFlow} />
       ) : (
         <ScrollView tabIndex={0} contentContainerClassName="gap-3 px-4 pb-4">
-          <PlanMessage text={t('plans.unavailable')} />
+          <Callout message={t('plans.unavailable')} />
           {TIERS.map((tier) => (
             <PlanCard key={tier} tier={tier} />
           ))}

@@ -1,5 +1,6 @@
 export const allowance = {
   remaining: '{{remainingCount}} left',
+  noneRemaining: '0 left',
   unlimited: 'Unlimited',
   outOfCommands: 'Out of commands',
   resetAtMidnight_one: 'You get {{count}} more at midnight.',

@@ -2,7 +2,6 @@ export const history = {
   today: 'Today',
   yesterday: 'Yesterday',
   actions: { call: 'Call', video: 'Video', audio: 'Audio', message: 'Message' },
-  quotation: '“{{text}}”',
   repeatHint: 'Repeats this command',
   edit: 'Edit',
   done: 'Done',

@@ -1,5 +1,6 @@
 export const allowance = {
-  remaining: 'Лишилося: {{remainingCount}}',
+  remaining: 'Ще {{remainingCount}}',
+  noneRemaining: 'Вичерпано',
   unlimited: 'Без ліміту',
   outOfCommands: 'Команди закінчилися',
   resetAtMidnight_one: 'Опівночі отримаєте ще {{count}} команду.',

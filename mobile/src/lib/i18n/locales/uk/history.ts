@@ -2,7 +2,6 @@ export const history = {
   today: 'Сьогодні',
   yesterday: 'Учора',
   actions: { call: 'Дзвінок', video: 'Відео', audio: 'Аудіо', message: 'Повідомлення' },
-  quotation: '«{{text}}»',
   repeatHint: 'Повторює цю команду',
   edit: 'Змінити',
   done: 'Готово',
