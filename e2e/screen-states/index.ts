@@ -1,4 +1,14 @@
+import { allowanceStates } from './allowance'
+import { historyStates } from './history'
+import { plansStates } from './plans'
+import { settingsStates } from './settings'
 import { speakStates } from './speak'
 
 /** Every designed state of every screen. The accessibility test and the screenshots share this list. */
-export const screenStates = [...speakStates]
+export const screenStates = [
+  ...speakStates,
+  ...allowanceStates,
+  ...historyStates,
+  ...plansStates,
+  ...settingsStates,
+]
