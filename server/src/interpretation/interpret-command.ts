@@ -7,14 +7,15 @@ import { builtInRephraser, type Rephraser } from './rephraser.ts'
  * grammar alone decides the action, contact and channel; `rephraser` supplies only the text.
  */
 export async function interpretCommand(
-  { transcript, language }: Pick<ParseRequest, 'transcript' | 'language'>,
+  request: Pick<ParseRequest, 'transcript' | 'language'>,
   rephraser: Rephraser = builtInRephraser,
   signal?: AbortSignal
 ): Promise<ParseResponse | null> {
-  const command = parseCommand(transcript, language)
+  const command = parseCommand(request.transcript, request.language)
   if (!command) return null
 
-  const { action, contactQuery, channel, body, confidence } = command
+  // A typed command may be in a language other than `request.language`.
+  const { action, contactQuery, channel, body, confidence, language } = command
   const messageText = body
     ? await rephraser.rephraseMessage({ body, contactQuery, language }, signal)
     : null

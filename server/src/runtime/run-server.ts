@@ -1,10 +1,12 @@
 import closeWithGrace from 'close-with-grace'
-import { pino, type DestinationStream } from 'pino'
+import { destination, pino, type DestinationStream } from 'pino'
 import { loadConfig, type Environment } from '../config/index.ts'
 import { startServer } from './start-server.ts'
 
 // Below the 10 seconds that container runtimes allow between SIGTERM and SIGKILL.
 const SHUTDOWN_TIMEOUT_MS = 8_000
+// Batching saves a system call per request. pino flushes the buffer when the process exits.
+const LOG_BUFFER_OPTIONS = { sync: false, minLength: 4_096, periodicFlush: 250 }
 
 /**
  * Runs the server until the process receives a termination signal. Logs go to `logStream`, or to
@@ -12,7 +14,7 @@ const SHUTDOWN_TIMEOUT_MS = 8_000
  */
 export async function runServer(
   environment: Environment,
-  logStream?: DestinationStream
+  logStream: DestinationStream = destination(LOG_BUFFER_OPTIONS)
 ): Promise<void> {
   try {
     const config = loadConfig(environment)

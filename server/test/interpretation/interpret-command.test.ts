@@ -13,6 +13,14 @@ describe('interpretCommand', () => {
     }
   )
 
+  it('rephrases in the language of the command, not of the request', async () => {
+    const command = await interpretCommand({
+      transcript: 'Скажи Анні, що я її люблю',
+      language: 'en',
+    })
+    expect(command.messageText).toBe('Я тебе люблю')
+  })
+
   it('returns no text for a message with no body', async () => {
     const command = await interpretCommand({ transcript: 'Text Anna', language: 'en' })
     expect(command).toMatchObject({ action: 'message', messageText: null })
