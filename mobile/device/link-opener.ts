@@ -1,0 +1,21 @@
+import { setStringAsync } from 'expo-clipboard'
+import { canOpenURL, openSettings, openURL } from 'expo-linking'
+import { sendSMSAsync } from 'expo-sms'
+import { Platform } from 'react-native'
+import type { LinkOpener } from '@/ports/link-opener'
+
+export const systemLinkOpener: LinkOpener = {
+  getPlatform: () => (Platform.OS === 'ios' ? 'ios' : 'android'),
+  // iOS rejects instead of resolving to false when it can't open an undeclared scheme.
+  canOpenUrl: (url) => canOpenURL(url).catch(() => false),
+  async openUrl(url) {
+    await openURL(url)
+  },
+  async composeSms(recipient, text) {
+    await sendSMSAsync(recipient, text)
+  },
+  async copyText(text) {
+    await setStringAsync(text)
+  },
+  openSystemSettings: openSettings,
+}
