@@ -1,4 +1,6 @@
 import '@expo/metro-runtime'
+// Must precede every import of Expo Router.
+import './stand-ins/page-link'
 import { registerRootComponent } from 'expo'
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react'
 import { createApp } from '@/create-app'

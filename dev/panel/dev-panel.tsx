@@ -13,6 +13,7 @@ import { AdsSection } from './sections/ads-section'
 import { PushSection } from './sections/push-section'
 import { ClockSection } from './sections/clock-section'
 import { DeviceSection } from './sections/device-section'
+import { WidgetsSection } from './sections/widgets-section'
 
 export function DevPanel({ onClose }: { onClose?(): void }): ReactNode {
   return (
@@ -32,6 +33,7 @@ export function DevPanel({ onClose }: { onClose?(): void }): ReactNode {
         <RecognizerSection />
         <ContactsSection />
         <OtherAppsSection />
+        <WidgetsSection />
         <BillingSection />
         <AdsSection />
         <PushSection />

@@ -7,11 +7,13 @@ import { controllableAppLifecycle } from './app-lifecycle'
 import { billingControls, fakeBilling } from './billing'
 import { fakeClock } from './clock'
 import { fakeContacts } from './contacts'
+import { controllableLaunchLinks } from './launch-links'
 import { fakeLinkOpener } from './link-opener'
 import { fakePush } from './push'
 import { switchableRecognizer } from './recognizer'
 import { getServerUrl } from './server-address'
 import { faultInjectingStorage } from './storage'
+import { fakeWidgets } from './widgets'
 
 export function createDevAdapters(): Adapters {
   return {
@@ -22,6 +24,8 @@ export function createDevAdapters(): Adapters {
     recognizer: switchableRecognizer,
     contacts: fakeContacts,
     linkOpener: fakeLinkOpener,
+    launchLinks: controllableLaunchLinks,
+    widgets: fakeWidgets,
     billing: billingControls.getState().adapter === 'present' ? fakeBilling : undefined,
     ads:
       adControls.getState().adapter === 'present'

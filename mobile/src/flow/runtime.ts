@@ -9,8 +9,10 @@ import { createConfirmationFlow, type ConfirmationFlow } from './command/confirm
 import { createContactIndexFlow, type ContactIndexFlow } from './contact-index-flow'
 import type { FlowContext } from './flow-context'
 import { createHistoryFlow, type HistoryFlow } from './history-flow'
+import { createLaunchFlow, type LaunchFlow } from './launch-flow'
 import { createListeningFlow, type ListeningFlow } from './listening/listening-flow'
 import { createPermissionFlow, type PermissionFlow } from './permission-flow'
+import { startWidgetFeed } from './widget-feed'
 
 /** The whole app without its screens. */
 export interface Runtime extends FlowContext {
@@ -21,6 +23,7 @@ export interface Runtime extends FlowContext {
   confirmationFlow: ConfirmationFlow
   commandFlow: CommandFlow
   listeningFlow: ListeningFlow
+  launchFlow: LaunchFlow
   historyFlow: HistoryFlow
   /** Null when the entry point passes no `billing` adapter. */
   billingFlow: BillingFlow | null
@@ -51,6 +54,7 @@ export async function loadRuntime(services: Adapters & SystemServices): Promise<
     adFlow,
     commandFlow,
   })
+  startWidgetFeed(context)
 
   return {
     ...context,
@@ -61,6 +65,7 @@ export async function loadRuntime(services: Adapters & SystemServices): Promise<
     confirmationFlow,
     commandFlow,
     listeningFlow,
+    launchFlow: createLaunchFlow(context, { adFlow, commandFlow, listeningFlow }),
     historyFlow: createHistoryFlow(context),
     billingFlow: context.billing ? createBillingFlow(context, context.billing) : null,
   }

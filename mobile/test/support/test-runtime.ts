@@ -25,6 +25,8 @@ export function loadTestRuntime(overrides = {}) {
       copyText: vi.fn(async () => {}),
       openSystemSettings: vi.fn(async () => {}),
     },
+    launchLinks: { consumeUrl: () => null, onUrlReceived: vi.fn() },
+    widgets: { publishFeed: vi.fn(async () => {}) },
     navigator: { showSpeak: vi.fn(), showConfirm: vi.fn(), dismissModals: vi.fn() },
     playHaptic: vi.fn(),
     createUuid: randomUUID,

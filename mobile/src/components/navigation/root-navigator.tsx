@@ -1,7 +1,7 @@
 import { PortalHost } from '@rn-primitives/portal'
 import { Stack, ThemeProvider } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
-import type { ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useStore } from 'zustand'
 import { useNavigationTheme } from '@/lib/theme/use-navigation-theme'
@@ -11,7 +11,9 @@ import { useRuntime } from '@/lib/use-runtime'
 const MODAL_OPTIONS = { presentation: 'fullScreenModal', animation: 'slide_from_bottom' } as const
 
 export function RootNavigator(): ReactNode {
-  useThemePreference(useStore(useRuntime().stores.settings, (settings) => settings.theme))
+  const { launchFlow, stores } = useRuntime()
+  useEffect(() => launchFlow.attachNavigator(), [launchFlow])
+  useThemePreference(useStore(stores.settings, (settings) => settings.theme))
   const theme = useNavigationTheme()
   return (
     <GestureHandlerRootView>
