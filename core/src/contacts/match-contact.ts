@@ -47,7 +47,8 @@ function applyPastChoices(
   pastChoices: readonly PastChoice[]
 ): ContactMatch {
   const hasRelatives = match.candidates.some((candidate) => candidate.relation)
-  if (match.candidates.length < 2 && !hasRelatives) return match
+  const opensChooser = match.candidates.length > 1 || hasRelatives
+  if (!opensChooser || pastChoices.length === 0) return match
 
   const choices = listChosenCandidates(index, match.candidates, pastChoices)
   const choiceForQuery = choices.find(({ contactQuery }) => isSameQuery(contactQuery, words))

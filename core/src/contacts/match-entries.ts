@@ -49,7 +49,7 @@ function matchEntry(
   wordMatches: readonly Map<Term, TermMatch>[],
   language: Language
 ): EntryMatch | null {
-  const unusedTerms = [...entry.nameTerms, ...entry.companyTerms]
+  const unusedTerms = entry.nameTerms.concat(entry.companyTerms)
   const terms: Term[] = []
   let cases: readonly GrammaticalCase[] = GRAMMATICAL_CASES
   let wordScore: number = SCORES.exact
@@ -90,15 +90,17 @@ function canBeFirstName({ firstNames, wholeNames }: ContactEntry, term: Term): b
 }
 
 function getCoverage(entry: ContactEntry, terms: readonly Term[], language: Language): number {
-  // Ukrainian puts the family name on either side; in English, James Taylor is not Taylor James.
-  const isSpokenName = (name: readonly Term[]): boolean =>
-    name.length === terms.length &&
-    name.every((term, termIndex) =>
-      language === 'uk' ? terms.includes(term) : terms[termIndex] === term
-    )
-  if (entry.wholeNames.some(isSpokenName)) return SCORES.exact
-  if (entry.firstNames.some(isSpokenName)) return SCORES.firstName
+  if (entry.wholeNames.some((name) => isSameName(name, terms, language))) return SCORES.exact
+  if (entry.firstNames.some((name) => isSameName(name, terms, language))) return SCORES.firstName
   return terms.every((term) => entry.nameTerms.includes(term)) ? SCORES.namePart : SCORES.company
+}
+
+/** Ukrainian puts the family name on either side; in English, James Taylor is not Taylor James. */
+function isSameName(first: readonly Term[], second: readonly Term[], language: Language): boolean {
+  if (first.length !== second.length) return false
+  return first.every((term, termIndex) =>
+    language === 'uk' ? second.includes(term) : second[termIndex] === term
+  )
 }
 
 function combineScores(wordScore: number, coverage: number): number {

@@ -1,3 +1,4 @@
+import { memoizeKey } from './memoize-key.ts'
 import { hasCyrillic } from './normalization.ts'
 import { applyRewriteRules, type RewriteRule } from './rewrite-rules.ts'
 import { romanizeWord } from './romanization.ts'
@@ -76,11 +77,11 @@ const SKELETON_RULES: RewriteRule[] = [
 const CLOSE_VOWEL_PAIRS = ['ae', 'aA', 'eA', 'ei', 'iI', 'oO']
 
 /** Returns one key for the spellings of a pronunciation, such as Jon and John. */
-export function getPhoneticKey(word: string): string {
-  return hasCyrillic(word)
+export const getPhoneticKey = memoizeKey((word) =>
+  hasCyrillic(word)
     ? applyRewriteRules(romanizeWord(word), UKRAINIAN_RULES)
     : applyRewriteRules(word, ENGLISH_RULES)
-}
+)
 
 /** Reduces `phoneticKey` to the consonants that both languages share and its outer vowels. */
 export function getConsonantSkeleton(phoneticKey: string): string {

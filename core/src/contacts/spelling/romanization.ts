@@ -1,3 +1,4 @@
+import { memoizeKey } from './memoize-key.ts'
 import { applyRewriteRules, type RewriteRule } from './rewrite-rules.ts'
 
 // prettier-ignore
@@ -31,6 +32,6 @@ export function romanizeWord(word: string): string {
 }
 
 /** Returns one key for a name in either alphabet: Сергій, Сергей, Serhii and Sergey share it. */
-export function getRomanizationKey(word: string): string {
-  return applyRewriteRules(romanizeWord(word), VARIANT_RULES)
-}
+export const getRomanizationKey = memoizeKey((word) =>
+  applyRewriteRules(romanizeWord(word), VARIANT_RULES)
+)

@@ -1,3 +1,4 @@
+import { memoizeKey } from './memoize-key.ts'
 import { applyRewriteRules, type RewriteRule } from './rewrite-rules.ts'
 import { romanizeWord } from './romanization.ts'
 
@@ -10,6 +11,6 @@ const SPELLING_RULES: RewriteRule[] = [
 ]
 
 /** Returns one key for Cathy, Kathy and Kathie. Unlike a phonetic key, it keeps every vowel. */
-export function getSpellingKey(word: string): string {
-  return applyRewriteRules(romanizeWord(word), SPELLING_RULES)
-}
+export const getSpellingKey = memoizeKey((word) =>
+  applyRewriteRules(romanizeWord(word), SPELLING_RULES)
+)
