@@ -18,6 +18,8 @@ export interface RecordStorage {
   readRecord<Data>(key: string, format: RecordFormat<Data>): Promise<Data | null>
   writeRecord<Data>(key: string, format: RecordFormat<Data>, data: Data): Promise<void>
   removeRecord(key: string): Promise<void>
+  /** Removes every record under `prefix`, including quarantined and unreadable ones. */
+  removeRecords(prefix: string): Promise<void>
   listKeys(prefix: string): Promise<string[]>
 }
 
@@ -58,6 +60,17 @@ export function createRecordStorage(
       modifyRecord(key, () => storage.setItem(KEY_PREFIX + key, JSON.stringify({ version, data }))),
 
     removeRecord: (key) => modifyRecord(key, () => storage.removeItem(KEY_PREFIX + key)),
+
+    async removeRecords(prefix) {
+      const prefixes = [KEY_PREFIX + prefix, QUARANTINE_PREFIX + prefix]
+      try {
+        const keys = await storage.getAllKeys()
+        const matchingKeys = keys.filter((key) => prefixes.some((start) => key.startsWith(start)))
+        await Promise.all(matchingKeys.map((key) => storage.removeItem(key)))
+      } catch {
+        onFailure('storageWriteFailed')
+      }
+    },
 
     async listKeys(prefix) {
       try {
