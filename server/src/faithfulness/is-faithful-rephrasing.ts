@@ -13,6 +13,8 @@ interface Comparison {
 }
 
 const RULES: Record<Language, LanguageRules> = { en: ENGLISH_RULES, uk: UKRAINIAN_RULES }
+/** In words, between a subject and its verb. */
+const MAX_SUBJECT_DISTANCE = 8
 
 /**
  * True when `modelText` differs from `builtInText` only in which pronouns mean the recipient, or in
@@ -74,6 +76,7 @@ function hasEditedSubject(comparison: Comparison, verbIndex: number): boolean {
   const { rules, referenceWords, modelWords } = comparison
   return modelWords.some(
     (word, index) =>
+      Math.abs(index - verbIndex) <= MAX_SUBJECT_DISTANCE &&
       word !== referenceWords[index] &&
       rules.subjectPronouns.has(word.toLowerCase()) &&
       rules.canBeVerbOfSubject(modelWords, verbIndex, index)
