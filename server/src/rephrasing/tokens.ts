@@ -3,6 +3,8 @@ import { tokenize, type Token } from '@sayso/core/grammar'
 /** A token of a message body. It has no source offsets, so steps can move or replace it. */
 export interface BodyToken extends Pick<Token, 'text' | 'key' | 'kind'> {
   hasLeadingSpace: boolean
+  /** False throughout a body in upper case or title case, where a capital marks nothing. */
+  isCapitalized: boolean
   /** True for a third-person pronoun that refers to the recipient of the message. */
   isRecipient: boolean
 }
@@ -22,6 +24,7 @@ export function createWordSet(words: string): ReadonlySet<string> {
 /** Tokenizes `text`. The period of a title such as "Dr." is part of that token's text. */
 export function tokenizeBody(text: string): BodyToken[] {
   const tokens: BodyToken[] = []
+  const hasLowerCaseWord = /(?:^| )\p{Ll}/u.test(text)
   let previousEnd = -1
   for (const { text: tokenText, key, kind, start, end } of tokenize(text)) {
     const hasLeadingSpace = start > previousEnd
@@ -29,7 +32,15 @@ export function tokenizeBody(text: string): BodyToken[] {
     if (key === '.' && !hasLeadingSpace && previous && TITLE_ABBREVIATIONS.has(previous.key)) {
       previous.text += '.'
     } else {
-      tokens.push({ text: tokenText, key, kind, hasLeadingSpace, isRecipient: false })
+      const isCapitalized = hasLowerCaseWord && tokenText.charAt(0) !== key.charAt(0)
+      tokens.push({
+        text: tokenText,
+        key,
+        kind,
+        hasLeadingSpace,
+        isCapitalized,
+        isRecipient: false,
+      })
     }
     previousEnd = end
   }
@@ -37,7 +48,14 @@ export function tokenizeBody(text: string): BodyToken[] {
 }
 
 export function createPunctuation(mark: string): BodyToken {
-  return { text: mark, key: mark, kind: 'punctuation', hasLeadingSpace: false, isRecipient: false }
+  return {
+    text: mark,
+    key: mark,
+    kind: 'punctuation',
+    hasLeadingSpace: false,
+    isCapitalized: false,
+    isRecipient: false,
+  }
 }
 
 export function renderTokens(tokens: readonly BodyToken[]): string {
@@ -48,7 +66,7 @@ export function renderTokens(tokens: readonly BodyToken[]): string {
 
 /** Returns a copy of `token` with lower-case `key` as its text, in the letter case of `token`. */
 export function replaceWord(token: BodyToken, key: string): BodyToken {
-  if (!isCapitalized(token)) return { ...token, key, text: key }
+  if (token.text === token.key) return { ...token, key, text: key }
   const isUpperCase = token.text === token.text.toUpperCase()
   return { ...token, key, text: isUpperCase ? key.toUpperCase() : capitalizeWord(key) }
 }
@@ -58,8 +76,9 @@ export function capitalizeWord(word: string): string {
   return /^[\p{Ll}'-]+$/u.test(word) ? word.charAt(0).toUpperCase() + word.slice(1) : word
 }
 
-export function isCapitalized(token: BodyToken): boolean {
-  return token.text.charAt(0) !== token.key.charAt(0)
+/** True for a capitalized word inside a sentence. */
+export function hasNameCapital(tokens: readonly BodyToken[], index: number): boolean {
+  return tokens[index]?.isCapitalized === true && !isSentenceStart(tokens, index)
 }
 
 export function isSentenceTerminator(key: string): boolean {

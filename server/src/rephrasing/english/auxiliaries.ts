@@ -1,4 +1,4 @@
-import { createWordSet, getKey, isCapitalized, skipWhile, type BodyToken } from '../tokens.ts'
+import { createWordSet, getKey, skipWhile, type BodyToken } from '../tokens.ts'
 import {
   AUXILIARIES,
   DETERMINERS,
@@ -54,7 +54,7 @@ function isPerfectParticiple(tokens: readonly BodyToken[], index: number): boole
   return (
     DETERMINERS.has(object.key) ||
     OBJECT_PRONOUNS.has(object.key) ||
-    (isCapitalized(object) && !isSubjectPronoun(object.key)) ||
+    (object.isCapitalized && !isSubjectPronoun(object.key)) ||
     (!hasTag(key, 'JJ') && getPrimaryTag(object.key).startsWith('NN'))
   )
 }

@@ -33,8 +33,9 @@ export function matchBoundary(
   current: Segment
 ): SegmentBoundary | null {
   const contentIndex = skipWhile(tokens, index, (key) => CONNECTORS.has(key))
-  if (isReportingVerb(tokens, contentIndex))
+  if (isReportingVerb(tokens, contentIndex)) {
     return matchReportingVerb(tokens, contentIndex, current)
+  }
 
   const conjunction = tokens.slice(index, contentIndex)
   if (!current.isIntroduced || !conjunction.some(({ key }) => COORDINATORS.has(key))) return null

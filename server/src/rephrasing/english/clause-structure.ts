@@ -154,8 +154,9 @@ function continuesWhPhrase(tokens: readonly BodyToken[], index: number): boolean
   if (key === 'of' || previousKey === 'of' || DETERMINERS.has(previousKey)) return true
   if (tokens[index]?.kind === 'punctuation' || AUXILIARIES.has(key)) return false
   if (isSubjectPronoun(key) || DETERMINERS.has(key)) return false
-  if (isNominativePronoun(getKey(tokens, index + 1)))
+  if (isNominativePronoun(getKey(tokens, index + 1))) {
     return hasTag(key, 'NN', 'NNS', 'CD', 'JJR', 'RBR')
+  }
   if (WH_NOUNS.has(previousKey)) return false
   // "which" needs a noun, so a name after it is a modifier: "which Costco location".
   if (startsDefiniteSubject(tokens, index) && previousKey !== 'which') return false

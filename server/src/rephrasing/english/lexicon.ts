@@ -17,13 +17,6 @@ const MODERN_VERBS = createWordSet('text facetime venmo whatsapp skype uber rsvp
 const CLOSED_CLASS_TAGS = createWordSet('DT CC IN TO PRP PRP$')
 const SHORT_VOWEL_STEM = /^[^aeiou]+[aeiou][^aeiouwxy]$/
 
-/** Returns the Penn Treebank tags that `key` can have, the most frequent first. */
-export function getTags(key: string): readonly string[] {
-  const tags = winkLexicon.lexicon[key] ?? guessTags(key)
-  // The further tags of a closed-class word are noise from the corpus: "a" is listed as a participle.
-  return CLOSED_CLASS_TAGS.has(tags[0] ?? '') && key !== 'like' ? tags.slice(0, 1) : tags
-}
-
 export function getPrimaryTag(key: string): string {
   return getTags(key)[0] ?? ''
 }
@@ -49,6 +42,13 @@ export function getBaseForm(key: string): string {
   if (key === `${lemma}ed` && SHORT_VOWEL_STEM.test(lemma)) return `${lemma}e`
   if (lemma !== key || !/(?:s|ed)$/.test(key)) return lemma
   return [key.slice(0, -1), key.slice(0, -2)].find((stem) => MODERN_VERBS.has(stem)) ?? key
+}
+
+/** Returns the Penn Treebank tags that `key` can have, the most frequent first. */
+function getTags(key: string): readonly string[] {
+  const tags = winkLexicon.lexicon[key] ?? guessTags(key)
+  // The further tags of a closed-class word are noise from the corpus: "a" is listed as a participle.
+  return CLOSED_CLASS_TAGS.has(tags[0] ?? '') && key !== 'like' ? tags.slice(0, 1) : tags
 }
 
 function guessTags(key: string): readonly string[] {

@@ -79,8 +79,9 @@ function startsClause(tokens: readonly BodyToken[], index: number): boolean {
   if (host === 'it') return clitic !== '' || AUXILIARIES.has(nextKey)
   if (COORDINATORS.has(host)) return DETERMINERS.has(nextKey)
   // In "a package waiting for her" the participle has a subject of its own.
-  if (getPrimaryTag(host) === 'VBG')
+  if (getPrimaryTag(host) === 'VBG') {
     return getPrimaryTag(getKey(tokens, index - 1)).startsWith('NN')
+  }
   return (
     tokens[index]?.kind === 'punctuation' ||
     isClauseOpener(host) ||

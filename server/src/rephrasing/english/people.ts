@@ -3,7 +3,7 @@ import {
   createWordSet,
   getKey,
   getPhrase,
-  isCapitalized,
+  hasNameCapital,
   isSentenceStart,
   skipWhile,
   tokenizeBody,
@@ -90,17 +90,17 @@ export function isPersonWord(tokens: readonly BodyToken[], index: number): boole
   if (MASCULINE_NOUNS.has(key) || FEMININE_NOUNS.has(key)) return true
   if (isRoleNoun(key)) return !hasTag(key, 'VB') || DETERMINERS.has(getKey(tokens, index - 1))
 
-  const hasNameCapital = isCapitalized(token) && !isSentenceStart(tokens, index)
+  const hasCapital = hasNameCapital(tokens, index)
   if (isListedName(key)) {
     // "mark" and "bill" are names in lower case only where they are the subject.
     const isSubject =
       isSingularVerb(getKey(tokens, index + 1)) && !hasTag(getKey(tokens, index + 1), 'VBP')
-    return !isCommonWord(key) || hasNameCapital || (isSubject && !hasModifier(tokens, index))
+    return !isCommonWord(key) || hasCapital || (isSubject && !hasModifier(tokens, index))
   }
   // A word that no lexicon lists is taken for a name, unless its context suggests a thing or place.
   const isListed = getCategories(key).length > 0 || isCommonWord(key) || AUXILIARIES.has(key)
   const isRareNoun = hasTag(`${key}s`, 'NNS', 'VBZ') || hasTag(key, 'NNS', 'RB')
-  return !isListed && (hasNameCapital || !isRareNoun) && !hasModifier(tokens, index)
+  return !isListed && (hasCapital || !isRareNoun) && !hasModifier(tokens, index)
 }
 
 function getWordGender(key: string): Gender | null {

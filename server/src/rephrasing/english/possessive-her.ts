@@ -1,4 +1,4 @@
-import { createWordSet, getKey, isCapitalized, skipWhile, type BodyToken } from '../tokens.ts'
+import { createWordSet, getKey, skipWhile, type BodyToken } from '../tokens.ts'
 import {
   AUXILIARIES,
   COORDINATORS,
@@ -44,8 +44,9 @@ export function isPossessiveHer(tokens: readonly BodyToken[], index: number): bo
   const afterNextKey = getKey(tokens, index + 2)
   if (next.key === 'own' || (next.key.endsWith('day') && EVENT_NOUNS.has(afterNextKey))) return true
   if (next.key === 'home') return !TRANSPORT_VERBS.has(verb) || isNoun(afterNextKey)
-  if (next.key === 'back')
+  if (next.key === 'back') {
     return PREPOSITIONS.has(previousKey) || verb === 'hurt' || isNoun(afterNextKey)
+  }
   if (verb === 'take' && ACTIVITY_GERUNDS.has(next.key)) return isNoun(afterNextKey)
   if (DEICTIC_ADJECTIVES.has(next.key) && TIME_NOUNS.has(afterNextKey)) return false
   if (CAUSATIVE_VERBS.has(verb) && hasTag(next.key, 'VB') && next.key !== 'bed') return false
@@ -76,7 +77,7 @@ function canGovernObject(tokens: readonly BodyToken[], index: number): boolean {
 /** "give her sister a ride" and "give her keys to Tom" have a complement after the noun. */
 function hasSecondComplement(tokens: readonly BodyToken[], index: number, verb: string): boolean {
   const noun = tokens[index + 1]
-  if (!noun || !isNoun(noun.key) || isCapitalized(noun) || GIFT_NOUNS.has(noun.key)) return false
+  if (!noun || !isNoun(noun.key) || noun.isCapitalized || GIFT_NOUNS.has(noun.key)) return false
   const key = getKey(tokens, index + 2)
   // In "tell her dinner is ready" the noun is the subject of a clause.
   if (verb === 'tell' || verb === 'remind') return !AUXILIARIES.has(key)

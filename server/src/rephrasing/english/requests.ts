@@ -2,7 +2,6 @@ import {
   createWordSet,
   getKey,
   getPhrase,
-  isCapitalized,
   skipWhile,
   tokenizeBody,
   type BodyToken,
@@ -46,5 +45,5 @@ function canBeInfinitive(token: BodyToken): boolean {
   if (kind !== 'word' || DETERMINERS.has(key) || OBJECT_PRONOUNS.has(key) || WH_WORDS.has(key)) {
     return false
   }
-  return !isCapitalized(token) || hasTag(key, 'VB')
+  return !token.isCapitalized || hasTag(key, 'VB')
 }

@@ -2,6 +2,7 @@ import {
   createWordSet,
   getKey,
   getPhrase,
+  hasNameCapital,
   isSentenceTerminator,
   type BodyToken,
 } from '../tokens.ts'
@@ -75,7 +76,7 @@ export function readVerbForm(tokens: readonly BodyToken[], index: number): VerbF
   const key = getKey(tokens, index)
   if (isPreposition(getKey(tokens, index - 1)) || getKey(tokens, index + 1) === 'ласка') return null
   const form = getVerbForm(key)
-  if (form === null || lookUpNoun(key).length > 0) return null
+  if (form === null || hasNameCapital(tokens, index) || lookUpNoun(key).length > 0) return null
   if (key !== 'може') return isInvariableWord(key) ? null : form
   // Before a finite verb "може" means "perhaps".
   const nextForm = getVerbForm(getKey(tokens, index + 1))

@@ -93,8 +93,9 @@ function buildFirstSingular(thirdSingular: string): string {
 }
 
 function buildThirdPlural(thirdSingular: string): string {
-  if (thirdSingular.endsWith('сть'))
+  if (thirdSingular.endsWith('сть')) {
     return thirdSingular.replace('дасть', 'дадуть').replace(/сть$/, 'дять')
+  }
   if (!thirdSingular.endsWith('ть')) return `${buildFirstSingular(thirdSingular)}ть`
   const stem = thirdSingular.slice(0, -3)
   return /[жчшщ]$/.test(stem) ? `${stem}ать` : `${stem.replace(/[бпвмф]$/, '$&л')}ять`

@@ -24,15 +24,17 @@ export function classifyMood(
 ): Mood {
   const key = getKey(tokens, index)
   const questionKey = isPreposition(key) ? getKey(tokens, index + 1) : key
-  if (key === 'чи' || (frame.verbClass === 'ask' && QUESTION_WORDS.has(questionKey)))
+  if (key === 'чи' || (frame.verbClass === 'ask' && QUESTION_WORDS.has(questionKey))) {
     return 'question'
+  }
   return isRequest(tokens.slice(index, index + MAX_SCAN_LENGTH), frame) ? 'request' : 'statement'
 }
 
 function isRequest(tokens: readonly BodyToken[], frame: ReportingFrame): boolean {
   const opener = getKey(tokens, 0)
-  if (JUSSIVE_MARKERS.has(opener))
+  if (JUSSIVE_MARKERS.has(opener)) {
     return listVerbForms(tokens).some((form) => form.startsWith('third'))
+  }
   if (PURPOSE_MARKERS.has(opener)) {
     // With an infinitive, "щоб" starts a purpose clause: "щоб встигнути, треба виїхати".
     const forms = listVerbForms(tokens)
@@ -48,8 +50,9 @@ function isInfinitiveRequest(tokens: readonly BodyToken[], frame: ReportingFrame
   // After "напиши" a verbless statement is as likely: "на вечерю смажити нічого".
   const isInitial =
     verbIndex === skipWhile(tokens, 0, (key) => isInvariableWord(key) || key === ',')
-  if (!isInitial && (frame.verbClass === 'send' || hasPreverbalPredicate(tokens, clause)))
+  if (!isInitial && (frame.verbClass === 'send' || hasPreverbalPredicate(tokens, clause))) {
     return false
+  }
   const isQuestion = ['чи', '?'].includes(getKey(tokens, clause.end))
   const isStatement =
     tokens.slice(0, clause.end).some(({ key }) => PREDICATIVES.has(key)) ||

@@ -1,12 +1,5 @@
 import type { Gender, NounMention } from '../coreference.ts'
-import {
-  createWordSet,
-  getKey,
-  isCapitalized,
-  isSentenceStart,
-  skipWhile,
-  type BodyToken,
-} from '../tokens.ts'
+import { createWordSet, getKey, hasNameCapital, skipWhile, type BodyToken } from '../tokens.ts'
 import { getAdjectivePlural } from './adjectives.ts'
 import { isInvariableWord, isPreposition } from './function-words.ts'
 import { lookUpNoun, readNominal } from './nouns.ts'
@@ -83,11 +76,11 @@ function createNameMention(tokens: readonly BodyToken[], index: number): NounMen
   }
 }
 
-/** A capital at the start of the body marks a name, since the command's words precede it. */
+/** A capital at the start of the body also marks a name, since the command's words precede it. */
 function isName(tokens: readonly BodyToken[], index: number): boolean {
-  const token = tokens[index]
-  if (token?.kind !== 'word' || !isCapitalized(token)) return false
-  return index === 0 ? readNominal(tokens, index).length > 0 : !isSentenceStart(tokens, index)
+  const [first] = tokens
+  if (index > 0 || !first) return hasNameCapital(tokens, index)
+  return first.isCapitalized && readNominal(tokens, index).length > 0
 }
 
 function isModifier(key: string): boolean {

@@ -1,4 +1,4 @@
-import { isCapitalized, isSentenceStart, type BodyToken } from '../tokens.ts'
+import { hasNameCapital, type BodyToken } from '../tokens.ts'
 import { GUESSED_ENDINGS, selectDeclension, type Declension, type NounClass } from './declension.ts'
 import { isFunctionWord, type Case } from './function-words.ts'
 import {
@@ -44,8 +44,9 @@ export function lookUpNoun(key: string): NounReading[] {
   ) {
     for (const { declension, isAnimate } of STEMS.get(key.slice(0, length)) ?? []) {
       for (const [ending, nounClass, ...cases] of declension) {
-        if (ending.test(key.slice(length)))
+        if (ending.test(key.slice(length))) {
           readings.push(...createReadings(nounClass, cases, isAnimate))
+        }
       }
     }
   }
@@ -61,7 +62,7 @@ export function readNominal(tokens: readonly BodyToken[], index: number): NounRe
   if (token?.kind !== 'word' || isFunctionWord(token.key)) return []
   const readings = lookUpNoun(token.key)
   if (readings.length > 0) return readings
-  const isName = isCapitalized(token) && !isSentenceStart(tokens, index)
+  const isName = hasNameCapital(tokens, index)
   if (!isName && getVerbForm(token.key)) return []
   const [, nounClass, ...cases] = GUESSED_ENDINGS.find(([ending]) => ending.test(token.key)) ?? []
   return nounClass ? createReadings(nounClass, cases, isName) : []

@@ -14,8 +14,9 @@ const ENDEARMENT = /^(?:сонечк|сонц|котик|зайчик|зайк|�
 export function describeRecipient({ contactQuery, body }: RephraseInput): Recipient {
   const keys = tokenizeBody(contactQuery).map((token) => token.key)
   if (keys.some((key) => PLURAL_RECIPIENTS.has(key))) return { gender: 'plural', isPlural: true }
-  if (keys.some((key) => FEMININE_PATRONYMIC.test(key)))
+  if (keys.some((key) => FEMININE_PATRONYMIC.test(key))) {
     return { gender: 'feminine', isPlural: true }
+  }
   const name = keys.find((key) => !TITLES.has(key)) ?? ''
   const gender = getNameGender(name, body.verbClass === 'ask')
   // -ович is also a surname of either gender.

@@ -146,8 +146,9 @@ function followsSubjectAndVerb(tokens: readonly BodyToken[], index: number): boo
 function listLikelyCases(tokens: readonly BodyToken[], index: number): readonly Case[] {
   const previousKey = getKey(tokens, index - 1)
   const isNegated = getKey(tokens, index - 2) === 'не' && getVerbForm(previousKey) !== null
-  if (isNegated || previousKey.startsWith('нема'))
+  if (isNegated || previousKey.startsWith('нема')) {
     return ['genitive', 'accusative', 'nominative', 'dative']
+  }
   const directCases: Case[] = getVerbForm(previousKey)
     ? ['accusative', 'nominative']
     : ['nominative', 'accusative']

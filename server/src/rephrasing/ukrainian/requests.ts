@@ -1,4 +1,11 @@
-import { createWordSet, getKey, replaceWord, tokenizeBody, type BodyToken } from '../tokens.ts'
+import {
+  createWordSet,
+  getKey,
+  replaceWord,
+  skipWhile,
+  tokenizeBody,
+  type BodyToken,
+} from '../tokens.ts'
 import type { Recipient } from '../types.ts'
 import { hasPreverbalSubject, readVerbForm, type Clause } from './clauses.ts'
 import type { VerbForm } from './conjugation.ts'
@@ -58,6 +65,7 @@ export function convertRequest(
   clauses: readonly Clause[],
   isPlural: boolean
 ): BodyToken[] | null {
+  if (clauses.length === 0) return null
   const converted: (BodyToken | null)[] = [...tokens]
   for (const { start, end, verb } of clauses) {
     for (const [offset, token] of tokens.slice(start, end).entries()) {
@@ -70,11 +78,9 @@ export function convertRequest(
       converted[verb.index] = replaceWord(token, imperative)
     }
   }
-  if (clauses.length === 0) return null
-  const markerLength = isRequestMarker(getKey(tokens, 0)) ? 1 : 0
-  return converted
-    .slice(getKey(tokens, markerLength) === ',' ? markerLength + 1 : markerLength)
-    .filter((token) => token !== null)
+
+  const request = converted.filter((token) => token !== null)
+  return request.slice(skipWhile(request, 0, (key) => isRequestMarker(key) || key === ','))
 }
 
 /** Makes a sentence of a request that has no imperative. One with "хай" is a sentence already. */

@@ -10,7 +10,7 @@ import {
   type VerbForm,
 } from './conjugation.ts'
 
-export interface Verb {
+interface Verb {
   form: VerbForm
   prefix: string
   paradigm: Paradigm
@@ -60,8 +60,9 @@ export function analyzeVerb(key: string): Verb | null {
   for (let rootStart = 0; rootStart < word.length - 1; rootStart += 1) {
     const entry = (rootStart > 0 ? PREFIXED_FORMS : FORMS).get(word.slice(rootStart))
     const prefix = word.slice(0, rootStart)
-    if (entry && canAttachPrefix(prefix, entry.paradigm))
+    if (entry && canAttachPrefix(prefix, entry.paradigm)) {
       return { ...entry, prefix, reflexiveSuffix }
+    }
   }
   const [, stem, ending = ''] = SUFFIXED_VERB.exec(word) ?? []
   const form = SUFFIXED_VERB_FORMS.get(ending)
@@ -118,7 +119,8 @@ function canAttachPrefix(prefix: string, { infinitive, thirdSingular }: Paradigm
   if (prefix === '') return true
   if (UNPREFIXABLE_VERBS.has(infinitive) || !PREFIXES.test(prefix)) return false
   // The і of a prefix drops when the root gains a vowel (увібрати, вбере), so those verbs are listed.
-  if (prefix.endsWith('і'))
+  if (prefix.endsWith('і')) {
     return infinitive.charAt(1) === thirdSingular.charAt(1) || infinitive === 'йти'
+  }
   return !prefix.endsWith('с') || 'кптфх'.includes(infinitive.charAt(0))
 }
