@@ -46,6 +46,7 @@ const SPLASH_SCREEN = {
 export default function buildAppConfig(): ExpoConfig {
   const { variant, serverUrl, buildNumber, appleTeamId } = readBuildEnvironment(process.env)
   const { bundleId, urlScheme } = APP_VARIANTS[variant]
+  const allowsHttp = variant === 'development'
   const buildSettings: BuildSettings = {
     serverUrl,
     urlScheme,
@@ -77,7 +78,7 @@ export default function buildAppConfig(): ExpoConfig {
         LSApplicationQueriesSchemes: HANDOFF_URL_SCHEMES,
         NSAppTransportSecurity: {
           NSAllowsArbitraryLoads: false,
-          NSAllowsLocalNetworking: variant === 'development',
+          NSAllowsLocalNetworking: allowsHttp,
         },
       },
     },
@@ -95,7 +96,10 @@ export default function buildAppConfig(): ExpoConfig {
     plugins: [
       ['expo-router', { sitemap: false }],
       ['expo-splash-screen', SPLASH_SCREEN],
-      ['expo-build-properties', { android: ANDROID_BUILD_PROPERTIES }],
+      [
+        'expo-build-properties',
+        { android: { ...ANDROID_BUILD_PROPERTIES, usesCleartextTraffic: allowsHttp } },
+      ],
       'expo-contacts',
       'expo-localization',
       'expo-speech-recognition',

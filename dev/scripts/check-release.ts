@@ -8,6 +8,8 @@ import { findSourceViolations } from './release-sources'
 
 const MOBILE_DIRECTORY = path.resolve(__dirname, '../../mobile')
 const PLATFORMS = ['ios', 'android'] as const
+/** React Native ships no Hermes compiler for Linux on Arm. */
+const CAN_COMPILE_BYTECODE = process.platform !== 'linux' || process.arch === 'x64'
 
 /** One platform's entry in the metadata.json that `expo export` writes. */
 interface ExportedFiles {
@@ -26,6 +28,7 @@ try {
 
 function exportRelease(): void {
   const expoArguments = ['export', '--source-maps', '--output-dir', outputDirectory]
+  if (!CAN_COMPILE_BYTECODE) expoArguments.push('--no-bytecode', '--no-minify')
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     cwd: MOBILE_DIRECTORY,
     // The output is shown only on failure, as part of the thrown error.
@@ -46,7 +49,7 @@ function checkPlatform(platform: string, { bundle, assets }: ExportedFiles): voi
   const violations = findSourceViolations(sources)
   const assetPaths = [...new Set(assets.map((asset) => asset.path))]
   console.log(
-    `${platform}: ${formatTotalSize([bundle])} of bytecode from ${sources.length} modules, ` +
+    `${platform}: ${formatTotalSize([bundle])} bundle of ${sources.length} modules, ` +
       `${formatTotalSize(assetPaths)} in ${assetPaths.length} assets`
   )
   for (const violation of violations) console.error(`${platform}: ${violation}`)

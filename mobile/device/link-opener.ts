@@ -6,8 +6,7 @@ import type { LinkOpener } from '@/ports/link-opener'
 
 export const systemLinkOpener: LinkOpener = {
   getPlatform: () => (Platform.OS === 'ios' ? 'ios' : 'android'),
-  // iOS rejects instead of resolving to false when it can't open an undeclared scheme.
-  canOpenUrl: (url) => canOpenURL(url).catch(() => false),
+  canOpenUrl: canOpenURL,
   async openUrl(url) {
     await openURL(url)
   },
