@@ -1,4 +1,9 @@
-import { applyListeningEvent, getNextDeadline, getTranscriptText, INITIAL_LISTENING_STATE } from '../../src/listening/index.ts'
+import {
+  applyListeningEvent,
+  getNextDeadline,
+  getTranscriptText,
+  INITIAL_LISTENING_STATE,
+} from '../../src/listening/index.ts'
 
 /** The listening machine, connected to a model of a recogniser that obeys its effects. */
 export function createSimulation() {
@@ -41,7 +46,11 @@ export function createSimulation() {
     getSnapshot: () => ({ state, recognizerStatus, overlappingStartCount, spokenWords, savedText }),
     advanceTime(durationMs) {
       const endTime = now + durationMs
-      for (let deadline = getNextDeadline(state); deadline !== null && deadline <= endTime; deadline = getNextDeadline(state)) {
+      for (
+        let deadline = getNextDeadline(state);
+        deadline !== null && deadline <= endTime;
+        deadline = getNextDeadline(state)
+      ) {
         now = Math.max(now, deadline)
         sendEvent({ type: 'tick' })
       }
@@ -64,7 +73,11 @@ export function createSimulation() {
       emitEvent({ type: 'final', text: utteranceWords.splice(0).join(' ') })
     },
     emitStaleFinal() {
-      sendEvent({ type: 'recognition', recognitionId: recognitionId - 1, event: { type: 'final', text: 'stale' } })
+      sendEvent({
+        type: 'recognition',
+        recognitionId: recognitionId - 1,
+        event: { type: 'final', text: 'stale' },
+      })
     },
     emitError(code) {
       recognizerStatus = 'closed'

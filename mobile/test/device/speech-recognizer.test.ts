@@ -57,21 +57,36 @@ test.each([
   {
     name: 'iOS 18: a final at a pause, a leading space, and an empty last final',
     device: IOS_18,
-    beforeStop: [...IOS_START, buildPartial('Text Anna I left'), buildFinal('Text Anna I left.'), buildPartial(' See you')],
+    beforeStop: [
+      ...IOS_START,
+      buildPartial('Text Anna I left'),
+      buildFinal('Text Anna I left.'),
+      buildPartial(' See you'),
+    ],
     afterStop: [['result', { isFinal: true, results: [] }], ...END],
     expected: 'Text Anna I left. See you',
   },
   {
     name: 'iOS 18: the partial restarts without a final',
     device: IOS_18,
-    beforeStop: [...IOS_START, buildPartial('Text Anna that the train is late'), buildPartial('Start'), buildPartial('Start without me')],
+    beforeStop: [
+      ...IOS_START,
+      buildPartial('Text Anna that the train is late'),
+      buildPartial('Start'),
+      buildPartial('Start without me'),
+    ],
     afterStop: [buildFinal('Start without me'), ...END],
     expected: 'Text Anna that the train is late Start without me',
   },
   {
     name: 'Android 14: a final per segment, with nomatch for an empty one',
     device: ANDROID_14,
-    beforeStop: [...ANDROID_START, buildFinal('text Anna I left'), ['nomatch'], buildPartial('see you')],
+    beforeStop: [
+      ...ANDROID_START,
+      buildFinal('text Anna I left'),
+      ['nomatch'],
+      buildPartial('see you'),
+    ],
     afterStop: [buildFinal(' see you soon'), ...END],
     expected: 'text Anna I left see you soon',
   },
@@ -85,7 +100,13 @@ test.each([
   {
     name: 'Android 12: recognition ends at every silence',
     device: ANDROID_12,
-    beforeStop: [...ANDROID_START, buildFinal('text Anna I left'), ...END, ...ANDROID_START, buildPartial('see you')],
+    beforeStop: [
+      ...ANDROID_START,
+      buildFinal('text Anna I left'),
+      ...END,
+      ...ANDROID_START,
+      buildPartial('see you'),
+    ],
     afterStop: [['nomatch'], buildError('no-speech'), ...END],
     expected: 'text Anna I left see you',
   },
@@ -96,7 +117,9 @@ test.each([
   app.tapOrb()
   speechModule.emitEvents(afterStop)
   await vi.advanceTimersByTimeAsync(5_000)
-  expect(app.parseClient.requestParse.mock.calls.map(([request]) => request.transcript)).toEqual([expected])
+  expect(app.parseClient.requestParse.mock.calls.map(([request]) => request.transcript)).toEqual([
+    expected,
+  ])
   expect(app.getUsedCount()).toBe(1)
 })
 
@@ -116,7 +139,9 @@ describe('native errors', () => {
       speechModule.emitEvents([buildError('language-not-supported'), ...END])
       await vi.advanceTimersByTimeAsync(1_000)
     }
-    const services = speechModule.start.mock.calls.map(([options]) => options.androidRecognitionServicePackage)
+    const services = speechModule.start.mock.calls.map(
+      ([options]) => options.androidRecognitionServicePackage
+    )
     expect(services).toEqual([undefined, 'com.google.android.tts'])
     expect(app.getOrb().cause).toBe('language-unavailable')
   })
@@ -143,7 +168,9 @@ test('the iOS audio session is deactivated after listening', async () => {
   speechModule.emitEvents(IOS_START)
   app.listeningFlow.cancelCommand()
   speechModule.emitEvents([buildError('aborted'), ...END])
-  expect(speechModule.setAudioSessionActiveIOS.mock.calls).toEqual([[false, { notifyOthersOnDeactivation: true }]])
+  expect(speechModule.setAudioSessionActiveIOS.mock.calls).toEqual([
+    [false, { notifyOthersOnDeactivation: true }],
+  ])
 })
 
 test.each([
@@ -152,7 +179,10 @@ test.each([
   [14, 1],
 ])('native volume %i is level %f', async (value, expected) => {
   const { app, speechModule } = await startListening(ANDROID_14)
-  speechModule.emitEvents([['volumechange', { value: 3 }], ['volumechange', { value }]])
+  speechModule.emitEvents([
+    ['volumechange', { value: 3 }],
+    ['volumechange', { value }],
+  ])
   expect(app.stores.volume.getState()).toBe(expected)
 })
 

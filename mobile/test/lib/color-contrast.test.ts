@@ -4,7 +4,9 @@ import { COLOR_TOKENS } from '@/lib/theme/tokens'
 
 const SURFACES = ['background', 'card', 'muted', 'primary-soft', 'destructive-soft']
 const TEXT_PAIRS = [
-  ...['foreground', 'muted-foreground', 'primary', 'destructive'].flatMap((text) => SURFACES.map((surface) => [text, surface])),
+  ...['foreground', 'muted-foreground', 'primary', 'destructive'].flatMap((text) =>
+    SURFACES.map((surface) => [text, surface])
+  ),
   ['primary-foreground', 'primary'],
 ]
 

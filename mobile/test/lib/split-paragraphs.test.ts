@@ -5,7 +5,9 @@ import { splitParagraphs } from '@/lib/split-paragraphs'
 const textArbitrary = fc.lorem({ mode: 'sentences', maxCount: 40, size: 'max' })
 
 test('a short transcript is one paragraph', () => {
-  expect(splitParagraphs({ segments: ['Call'], partial: 'Mom' })).toEqual([{ finishedText: 'Call ', partialText: 'Mom' }])
+  expect(splitParagraphs({ segments: ['Call'], partial: 'Mom' })).toEqual([
+    { finishedText: 'Call ', partialText: 'Mom' },
+  ])
 })
 
 test('paragraphs hold every character in its original role', () => {

@@ -13,7 +13,10 @@ describe.each([
 ])('a %s record', (_description, json) => {
   const loadRuntime = () =>
     loadTestRuntime({
-      storage: createMemoryStorage({ 'sayso/settings': json, 'sayso/install-id': JSON.stringify({ version: 1, data: INSTALL_ID }) }),
+      storage: createMemoryStorage({
+        'sayso/settings': json,
+        'sayso/install-id': JSON.stringify({ version: 1, data: INSTALL_ID }),
+      }),
     })
 
   test('is quarantined unchanged', async () => {
@@ -55,5 +58,10 @@ test('the install id is the same after a restart', async () => {
 
 test('the first launch uses the device language and the default settings', async () => {
   const { stores } = await loadTestRuntime({ getDeviceLanguage: () => 'uk' })
-  expect(stores.settings.getState()).toEqual({ language: 'uk', defaultMessenger: 'messages', autoRun: false, theme: 'system' })
+  expect(stores.settings.getState()).toEqual({
+    language: 'uk',
+    defaultMessenger: 'messages',
+    autoRun: false,
+    theme: 'system',
+  })
 })

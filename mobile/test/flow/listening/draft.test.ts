@@ -115,7 +115,10 @@ describe('after speech that is not a command', () => {
   })
 
   test('the error keeps the words on screen', () => {
-    expect([app.getOrb().cause, app.getText()]).toEqual(['not-a-command', 'What is the weather like'])
+    expect([app.getOrb().cause, app.getText()]).toEqual([
+      'not-a-command',
+      'What is the weather like',
+    ])
   })
 
   test('nothing is counted', () => {

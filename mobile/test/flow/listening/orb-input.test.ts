@@ -77,14 +77,17 @@ describe('tap and hold', () => {
     expect(app.getOrb()).toEqual({ status: 'error', cause: 'nothing-heard' })
   })
 
-  test.each(['releaseOrb', 'cancelCommand'])('%s before the start event stops recognition once it starts', async (method) => {
-    app.listeningFlow.pressOrb()
-    await advanceTime(500)
-    app.listeningFlow[method]()
-    expect(app.recognizer.abortRecognition).not.toHaveBeenCalled()
-    app.emitStart()
-    expect(app.recognizer.abortRecognition).toHaveBeenCalledOnce()
-  })
+  test.each(['releaseOrb', 'cancelCommand'])(
+    '%s before the start event stops recognition once it starts',
+    async (method) => {
+      app.listeningFlow.pressOrb()
+      await advanceTime(500)
+      app.listeningFlow[method]()
+      expect(app.recognizer.abortRecognition).not.toHaveBeenCalled()
+      app.emitStart()
+      expect(app.recognizer.abortRecognition).toHaveBeenCalledOnce()
+    }
+  )
 })
 
 describe('haptics', () => {
@@ -110,7 +113,9 @@ describe('haptics', () => {
 
 describe('while processing', () => {
   beforeEach(async () => {
-    app.parseClient.requestParse.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 2_000, null)))
+    app.parseClient.requestParse.mockImplementation(
+      () => new Promise((resolve) => setTimeout(resolve, 2_000, null))
+    )
     await app.startDictation('Call Mom')
     app.tapOrb()
     app.emitEnd()
@@ -158,11 +163,14 @@ describe('launch links', () => {
   })
 })
 
-test.each(['pressOrb', 'startListening'])('%s at the daily limit leaves the microphone closed', (method) => {
-  app.stores.usage.setState({ commandsUsed: 3 })
-  app.listeningFlow[method]()
-  expect(app.recognizer.startRecognition).not.toHaveBeenCalled()
-})
+test.each(['pressOrb', 'startListening'])(
+  '%s at the daily limit leaves the microphone closed',
+  (method) => {
+    app.stores.usage.setState({ commandsUsed: 3 })
+    app.listeningFlow[method]()
+    expect(app.recognizer.startRecognition).not.toHaveBeenCalled()
+  }
+)
 
 describe('with auto-run on', () => {
   beforeEach(() => app.stores.settings.setState({ autoRun: true }))

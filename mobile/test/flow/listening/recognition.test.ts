@@ -23,7 +23,10 @@ describe('restarts', () => {
     app.emitEnd()
     app.emitStart()
     app.emitPartial('I left')
-    expect(app.stores.listening.getState().transcript).toMatchObject({ segments: ['Text Anna.'], partial: 'I left' })
+    expect(app.stores.listening.getState().transcript).toMatchObject({
+      segments: ['Text Anna.'],
+      partial: 'I left',
+    })
   })
 
   test('a restart does not change the orb', async () => {
@@ -80,7 +83,8 @@ describe('restarts', () => {
 })
 
 describe('after the user finishes', () => {
-  const listParsedTranscripts = () => app.parseClient.requestParse.mock.calls.map(([request]) => request.transcript)
+  const listParsedTranscripts = () =>
+    app.parseClient.requestParse.mock.calls.map(([request]) => request.transcript)
 
   beforeEach(async () => {
     await app.startDictation('Call Tom')
@@ -136,10 +140,13 @@ describe('failures', () => {
     expect(app.recognizer.startRecognition).toHaveBeenCalledTimes(4)
   })
 
-  test.each(['microphone-unavailable', 'language-unavailable', 'service-unavailable'])('%s is not retried', async (code) => {
-    await failRecognition(code)
-    expect(app.getOrb()).toEqual({ status: 'error', cause: code })
-  })
+  test.each(['microphone-unavailable', 'language-unavailable', 'service-unavailable'])(
+    '%s is not retried',
+    async (code) => {
+      await failRecognition(code)
+      expect(app.getOrb()).toEqual({ status: 'error', cause: code })
+    }
+  )
 
   test('a tap after a recogniser error continues from the words', async () => {
     await failRecognition('microphone-unavailable')

@@ -7,7 +7,9 @@ let resolveRequest
 beforeEach(async () => {
   vi.useFakeTimers()
   app = await loadSpeakDriver({ recognizer: createMockRecognizer('undetermined') })
-  app.recognizer.requestPermission.mockReturnValue(new Promise((resolve) => (resolveRequest = resolve)))
+  app.recognizer.requestPermission.mockReturnValue(
+    new Promise((resolve) => (resolveRequest = resolve))
+  )
 })
 afterEach(() => vi.useRealTimers())
 
@@ -42,7 +44,10 @@ test('a hold returns to idle once permission is granted', async () => {
 test('a denial is stored for the Permission screen', async () => {
   app.tapOrb()
   await answerDialog('microphone-denied')
-  expect([app.getOrb().status, app.stores.permissions.getState().speech]).toEqual(['idle', 'microphone-denied'])
+  expect([app.getOrb().status, app.stores.permissions.getState().speech]).toEqual([
+    'idle',
+    'microphone-denied',
+  ])
 })
 
 test('a user who leaves after granting does not return to an open microphone', async () => {
