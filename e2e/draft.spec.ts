@@ -3,7 +3,9 @@ import { expect, test } from './support/fixtures'
 const TWO_SENTENCES = 'Text Anna that the train is late. Start without me.'
 
 test('acceptance check 7: draft restore', async ({ app, page }) => {
-  await app.launch({ controls: { recognizer: { phrase: TWO_SENTENCES, behavior: 'restarts', wordIntervalMs: 30 } } })
+  await app.launch({
+    controls: { recognizer: { phrase: TWO_SENTENCES, behavior: 'restarts', wordIntervalMs: 30 } },
+  })
   await app.orb.click()
   await page.waitForFunction(() => localStorage.getItem('sayso/draft')?.includes('without me.'))
   await expect(app.orb).toHaveAttribute('aria-pressed', 'true')

@@ -2,7 +2,9 @@ import { buildDictation } from '../dev/bench/support/dictation'
 import { expect, test } from './support/fixtures'
 import { createTouchInput, getCenter } from './support/touch'
 
-const CALL_MOM = { controls: { recognizer: { permission: 'granted', phrase: 'Call Mom', wordIntervalMs: 20 } } }
+const CALL_MOM = {
+  controls: { recognizer: { permission: 'granted', phrase: 'Call Mom', wordIntervalMs: 20 } },
+}
 
 /** Longer than the interval within which the orb treats a second tap as a bounce. */
 const TAP_INTERVAL_MS = 350
@@ -11,12 +13,20 @@ const INPUT_FACTORIES = {
   async mouse(app) {
     await app.orb.hover()
     const { mouse } = app.page
-    return { press: () => mouse.down(), drift: () => mouse.move(20, 120, { steps: 4 }), release: () => mouse.up() }
+    return {
+      press: () => mouse.down(),
+      drift: () => mouse.move(20, 120, { steps: 4 }),
+      release: () => mouse.up(),
+    }
   },
   async touch(app) {
     const touch = await createTouchInput(app.page)
     const center = await getCenter(app.orb)
-    return { press: () => touch.start(center), drift: () => touch.move({ x: 20, y: 120 }), release: () => touch.end() }
+    return {
+      press: () => touch.start(center),
+      drift: () => touch.move({ x: 20, y: 120 }),
+      release: () => touch.end(),
+    }
   },
   Space: (app) => createKeyInput(app, 'Space'),
   Enter: (app) => createKeyInput(app, 'Enter'),
@@ -26,7 +36,11 @@ async function createKeyInput(app, key) {
   await app.orb.focus()
   const { keyboard } = app.page
   // A further `down` of a key that is already down is a key repeat.
-  return { press: () => keyboard.down(key), drift: () => keyboard.down(key), release: () => keyboard.up(key) }
+  return {
+    press: () => keyboard.down(key),
+    drift: () => keyboard.down(key),
+    release: () => keyboard.up(key),
+  }
 }
 
 // Both events are queued together, so that a slow machine cannot turn the tap into a hold.
@@ -44,7 +58,10 @@ for (const [inputName, createInput] of Object.entries(INPUT_FACTORIES)) {
     await expect(app.getButton('Call')).toBeVisible()
   })
 
-  test(`a hold by ${inputName} listens until its release, despite drift or key repeat`, async ({ app, page }) => {
+  test(`a hold by ${inputName} listens until its release, despite drift or key repeat`, async ({
+    app,
+    page,
+  }) => {
     await app.launch(CALL_MOM)
     const input = await createInput(app)
     await input.press()
@@ -60,7 +77,10 @@ for (const [inputName, createInput] of Object.entries(INPUT_FACTORIES)) {
 
 for (const [cause, cancelTouch] of [
   ['the system', (touch) => touch.cancel()],
-  ['a second finger', (touch, center) => touch.start({ ...center, id: 0 }, { x: center.x + 30, y: center.y, id: 1 })],
+  [
+    'a second finger',
+    (touch, center) => touch.start({ ...center, id: 0 }, { x: center.x + 30, y: center.y, id: 1 }),
+  ],
 ]) {
   test(`a hold cancelled by ${cause} keeps the words as a draft`, async ({ app, page }) => {
     await app.launch(CALL_MOM)
@@ -90,7 +110,10 @@ test('selecting another tab closes the microphone and keeps the draft', async ({
   await expect(app.orb).toHaveAttribute('aria-pressed', 'false')
 })
 
-for (const viewport of [{ width: 320, height: 568 }, { width: 430, height: 932 }]) {
+for (const viewport of [
+  { width: 320, height: 568 },
+  { width: 430, height: 932 },
+]) {
   test(`the orb keeps its box in every state at width ${viewport.width}`, async ({ app, page }) => {
     await page.setViewportSize(viewport)
     await app.launch({ settings: { language: 'uk' } })
@@ -135,10 +158,13 @@ test.describe('motion', () => {
 })
 
 test.describe('a long transcript', () => {
-  const getDistanceToEnd = (app) => app.transcript.evaluate((view) => view.scrollHeight - view.clientHeight - view.scrollTop)
+  const getDistanceToEnd = (app) =>
+    app.transcript.evaluate((view) => view.scrollHeight - view.clientHeight - view.scrollTop)
 
   test.beforeEach(async ({ app }) => {
-    await app.launch({ controls: { recognizer: { phrase: buildDictation(9_000), wordIntervalMs: 15 } } })
+    await app.launch({
+      controls: { recognizer: { phrase: buildDictation(9_000), wordIntervalMs: 15 } },
+    })
     await app.orb.click()
     await app.waitForTranscript(buildDictation(450))
   })
