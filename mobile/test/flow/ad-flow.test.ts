@@ -170,6 +170,13 @@ describe('interstitial', () => {
     expect(runtime.ads.maybeShowInterstitial).not.toHaveBeenCalled()
   })
 
+  test('none is shown on a return that is unrelated to the handoff', async () => {
+    const runtime = await loadRuntimeAtThirdHandoff()
+    await vi.advanceTimersByTimeAsync(10_000)
+    await emitStatuses(runtime, ['background', 'active'])
+    expect(runtime.ads.maybeShowInterstitial).not.toHaveBeenCalled()
+  })
+
   test('none is shown when a launch link arrives just after the return', async () => {
     const runtime = await loadRuntimeAtThirdHandoff()
     setTimeout(runtime.adFlow.cancelInterstitial, 300)
