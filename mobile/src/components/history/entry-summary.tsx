@@ -28,7 +28,7 @@ export function EntrySummary({ entry, time }: { entry: HistoryEntry; time: strin
             {time}
           </Text>
         </View>
-        <Text variant="caption" color="muted-foreground" numberOfLines={2}>
+        <Text variant="caption" numberOfLines={2}>
           {formatSpokenText(t, entry)}
         </Text>
       </View>

@@ -11,9 +11,6 @@ import { createDateFormats, type DateFormats } from './history-formats'
 import { buildHistoryItems, type HistoryItem } from './history-items'
 import { HistoryRow } from './history-row'
 
-/** Lets the last row scroll clear of the Undo snackbar. */
-const CONTENT_STYLE = { paddingBottom: 80 }
-
 interface HistoryListProps {
   entries: HistoryEntry[]
   isEditing: boolean
@@ -56,8 +53,18 @@ export function HistoryList({ entries, isEditing }: HistoryListProps): ReactNode
       getItemType={(item) => item.type}
       // By default, an entry added at the top would be placed above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={CONTENT_STYLE}
+      ListFooterComponent={GestureHint}
     />
+  )
+}
+
+/** Its padding lets the last row scroll clear of the Undo snackbar. */
+function GestureHint(): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <Text variant="caption" color="muted-foreground" className="px-8 pb-12 pt-5 text-center">
+      {t('history.gestureHint')}
+    </Text>
   )
 }
 

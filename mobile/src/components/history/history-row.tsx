@@ -41,12 +41,12 @@ export const HistoryRow = memo(function HistoryRow({
     historyFlow.deleteEntry(entry.id)
   }
 
-  const { gesture, offset, isSwiping } = useSwipeToDelete(deleteEntry)
+  const { gesture, offset, isSettling } = useSwipeToDelete(deleteEntry)
   const swipeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }))
 
   function repeatCommand(): void {
     // Releasing a swipe can also be reported as a press.
-    if (!isSwiping.get()) void commandFlow.repeatCommand(entry.id)
+    if (!isSettling.get()) commandFlow.repeatCommand(entry.id)
   }
 
   return (

@@ -1,11 +1,15 @@
 import { isUpgrade, type PaidTier } from '@sayso/core/allowance'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { ActivityIndicator } from 'react-native'
 import { useStore } from 'zustand'
 import { Button } from '@/components/ui/button'
 import { Callout } from '@/components/ui/callout'
+import { Text } from '@/components/ui/text'
 import type { BillingFlow, PurchaseStatus } from '@/flow/billing-flow'
+import { useTheme } from '@/lib/theme/use-theme'
 import { useAllowance } from '@/lib/use-allowance'
+import type { Product } from '@/ports/billing'
 import { PlanCard } from './plan-card'
 
 interface PaidPlanCardProps {
@@ -27,7 +31,7 @@ export function PaidPlanCard({
   const [purchaseStatus, setPurchaseStatus] = useState<PurchaseStatus | null>(null)
   const products = catalog.status === 'loaded' ? catalog.products : []
   const product = products.find((candidate) => candidate.tier === tier)
-  const isLoading = catalog.status === 'loading' || transaction === tier
+  const isOtherTransactionRunning = transaction !== null && transaction !== tier
 
   async function purchaseTier(): Promise<void> {
     setPurchaseStatus(null)
@@ -37,7 +41,12 @@ export function PaidPlanCard({
   }
 
   return (
-    <PlanCard tier={tier} product={product} isHighlighted={isHighlighted}>
+    <PlanCard
+      tier={tier}
+      price={
+        catalog.status === 'loading' ? <PriceSpinner /> : product && <Price product={product} />
+      }
+      isHighlighted={isHighlighted}>
       {isUpgrade(currentTier, tier) && (
         <>
           {purchaseStatus === 'failed' && (
@@ -47,12 +56,29 @@ export function PaidPlanCard({
           <Button
             variant={isHighlighted ? 'primary' : 'outline'}
             label={t('plans.purchase', { tier: t(`plans.tiers.${tier}`) })}
-            isLoading={isLoading}
-            disabled={!isLoading && (!product || transaction !== null)}
+            isLoading={transaction === tier}
+            disabled={!product || isOtherTransactionRunning}
             onPress={purchaseTier}
           />
         </>
       )}
     </PlanCard>
+  )
+}
+
+function Price({ product }: { product: Product }): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <Text variant="caption" color="muted-foreground">
+      <Text variant="bodySemibold">{product.price}</Text> {t(`plans.periods.${product.period}`)}
+    </Text>
+  )
+}
+
+function PriceSpinner(): ReactNode {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  return (
+    <ActivityIndicator aria-label={t('plans.loadingPrice')} color={colors['muted-foreground']} />
   )
 }

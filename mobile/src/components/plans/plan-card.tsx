@@ -10,18 +10,18 @@ import { Text } from '@/components/ui/text'
 import { mergeClassNames } from '@/lib/merge-class-names'
 import { useAllowance } from '@/lib/use-allowance'
 import { useRuntime } from '@/lib/use-runtime'
-import type { Product } from '@/ports/billing'
 import { listPlanFeatures } from './plan-features'
 
 interface PlanCardProps {
   tier: Tier
-  product?: Product
+  /** Replaced by a badge on the current plan. */
+  price?: ReactNode
   isHighlighted?: boolean
   /** The purchase controls. */
   children?: ReactNode
 }
 
-export function PlanCard({ tier, product, isHighlighted, children }: PlanCardProps): ReactNode {
+export function PlanCard({ tier, price, isHighlighted, children }: PlanCardProps): ReactNode {
   const { t } = useTranslation()
   const hasAdNetwork = useRuntime().ads !== undefined
   const isCurrent = useAllowance().tier === tier
@@ -30,17 +30,11 @@ export function PlanCard({ tier, product, isHighlighted, children }: PlanCardPro
       testID={`plan-${tier}`}
       className={mergeClassNames('gap-3 p-4', isHighlighted && 'border-primary')}>
       <View className="gap-1.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text role="heading" aria-level={2} variant="heading">
             {t(`plans.tiers.${tier}`)}
           </Text>
-          {isCurrent && <Badge label={t('plans.currentPlan')} />}
-          {!isCurrent && product && (
-            <Text variant="caption" color="muted-foreground">
-              <Text variant="bodySemibold">{product.price}</Text>{' '}
-              {t(`plans.periods.${product.period}`)}
-            </Text>
-          )}
+          {isCurrent ? <Badge label={t('plans.currentPlan')} /> : price}
         </View>
         {listPlanFeatures(t, tier, hasAdNetwork).map((feature) => (
           <View key={feature} className="flex-row items-center gap-2">

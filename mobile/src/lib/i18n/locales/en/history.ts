@@ -3,6 +3,7 @@ export const history = {
   yesterday: 'Yesterday',
   actions: { call: 'Call', video: 'Video', audio: 'Audio', message: 'Message' },
   repeatHint: 'Repeats this command',
+  gestureHint: 'Tap to repeat. Swipe left to delete.',
   edit: 'Edit',
   done: 'Done',
   delete: 'Delete',
@@ -10,8 +11,8 @@ export const history = {
   deleted: 'Command deleted',
   undo: 'Undo',
   empty: {
-    title: 'Your commands will appear here.',
-    body: 'Tap one to repeat it, or swipe to delete it.',
+    title: 'No commands yet',
+    body: 'Your commands will appear here.',
     action: 'Say a command',
   },
 }

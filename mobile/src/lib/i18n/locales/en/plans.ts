@@ -2,6 +2,7 @@ export const plans = {
   title: 'Plans',
   tiers: { free: 'Free', medium: 'Medium', master: 'Master' },
   currentPlan: 'Your plan',
+  loadingPrice: 'Getting the price',
   periods: { month: 'a month', year: 'a year' },
   features: {
     limit_one: '{{count}} command a day',

@@ -1,7 +1,8 @@
 export const plans = {
   title: 'Тарифи',
-  tiers: { free: 'Безкоштовний', medium: 'Medium', master: 'Master' },
+  tiers: { free: 'Безплатний', medium: 'Medium', master: 'Master' },
   currentPlan: 'Ваш тариф',
+  loadingPrice: 'Завантаження ціни',
   periods: { month: 'на місяць', year: 'на рік' },
   features: {
     limit_one: '{{count}} команда на день',
