@@ -24,7 +24,7 @@ export function CandidateList({ candidates, onChoose }: CandidateListProps): Rea
   function listCaptions({ person, relation }: Candidate): string[] {
     const target = findDefaultTarget(person, details, context)
     const targetCaption = target
-      ? `${getTargetLabel(target, t)} · ${formatTarget(target, context.region)}`
+      ? `${getTargetLabel(target, t)} · ${preventLineBreaks(formatTarget(target, context.region))}`
       : t(`confirm.chooser.noTarget.${getPrimaryTargetKind(details.channel)}`)
     return relation ? [describeRelation(relation, t), targetCaption] : [targetCaption]
   }
@@ -58,4 +58,9 @@ export function ChoiceRow({
       </PersonSummary>
     </Pressable>
   )
+}
+
+/** Uses no-break spaces, and a word joiner after each hyphen. */
+function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00A0').replace(/-/g, '-\u2060')
 }

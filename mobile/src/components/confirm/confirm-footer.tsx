@@ -29,7 +29,7 @@ export function ConfirmFooter({ onTypeTarget }: { onTypeTarget(): void }): React
   const failure = useConfirmationState((state) => state.failure)
   const { plan, blocker } = evaluateAcceptance(confirmation, useConfirmationContext())
   const problem = blocker?.code ?? failure
-  const remainingStep = plan && getRemainingStep(plan)
+  const remainingStep = plan && !failure ? getRemainingStep(plan) : null
   const values = {
     app: t(`channels.${confirmation.channel}`),
     name: confirmation.recipient?.displayName,
@@ -50,6 +50,7 @@ export function ConfirmFooter({ onTypeTarget }: { onTypeTarget(): void }): React
     <>
       {problem && <Callout variant="error" message={t(`confirm.problem.${problem}`, values)} />}
       {isUnreachable ? <FallbackButton variant="primary" /> : <AcceptButton isDisabled={!plan} />}
+      {remainingStep && <Footnote text={t(`confirm.remainingStep.${remainingStep}`, values)} />}
       {blocker?.field === 'target' && (
         <Button
           variant="outline"
@@ -59,7 +60,6 @@ export function ConfirmFooter({ onTypeTarget }: { onTypeTarget(): void }): React
       )}
       {plan && isMessengerCall(confirmation) && <FallbackButton variant="outline" />}
       {plan && <StopCountdownButton />}
-      {remainingStep && <Footnote text={t(`confirm.remainingStep.${remainingStep}`, values)} />}
     </>
   )
 }

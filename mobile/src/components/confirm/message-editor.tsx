@@ -10,27 +10,32 @@ import { TextInput } from '@/components/ui/text-input'
 import { useRuntime } from '@/lib/use-runtime'
 import { useConfirmation } from './use-confirmation'
 
+/** A longer text would overflow the field in the large font. */
+const MAX_LARGE_FONT_LENGTH = 200
+
 /** The field has no `maxLength`, which would truncate a longer dictation. */
 export function MessageEditor(): ReactNode {
   const { t } = useTranslation()
   const { editConfirmation } = useRuntime().confirmationFlow
   const { messageText, textVersions } = useConfirmation()
   const [isFocused, setFocused] = useState(false)
+  // Decided once, so that the font does not change while the user types.
+  const [isLongText] = useState(messageText.length > MAX_LARGE_FONT_LENGTH)
   const isExact = messageText === textVersions?.exact
   return (
     <Card className={isFocused ? 'border-primary' : 'border-input'}>
       <TextInput
         multiline
-        variant="message"
+        variant={isLongText ? 'body' : 'message'}
         label={t('confirm.message.field')}
         placeholder={t('confirm.message.placeholder')}
         value={messageText}
         onChangeText={(text) => editConfirmation((current) => ({ ...current, messageText: text }))}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        className="max-h-60 min-h-24 border-0 pb-0 web:outline-none web:[field-sizing:content]"
+        className="max-h-60 min-h-24 border-0 pb-0 web:outline-0 web:[field-sizing:content]"
       />
-      <View className="min-h-12 flex-row flex-wrap items-center gap-x-3 px-4">
+      <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-3 px-4">
         {textVersions && (
           <Button
             variant="link"

@@ -1,8 +1,9 @@
 import { formatTarget, listTargets, selectTarget } from '@sayso/core/confirmation'
 import type { Target } from '@sayso/core/contacts'
-import { Fragment, type ReactNode } from 'react'
+import { Fragment, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
+import { Button } from '@/components/ui/button'
 import { Card, CardDivider } from '@/components/ui/card'
 import { Text } from '@/components/ui/text'
 import { mergeClassNames } from '@/lib/merge-class-names'
@@ -10,27 +11,43 @@ import { useRuntime } from '@/lib/use-runtime'
 import { getTargetLabel } from './labels'
 import { useCommandDetails, useConfirmationContext } from './use-confirmation'
 
+/** A longer list is collapsed, so that it does not push the message out of view. */
+const COLLAPSED_ROW_COUNT = 3
+
 /** A card of the recipient's numbers and addresses, below an optional `header`. */
 export function TargetPicker({ header }: { header?: ReactNode }): ReactNode {
   const { t } = useTranslation()
   const details = useCommandDetails()
   const targets = listTargets(details, useConfirmationContext())
+  const [isExpanded, setExpanded] = useState(false)
+  const selectedValue = details.recipient?.target?.value
+  const visibleTargets = targets.filter(
+    ({ value }, index) => isExpanded || index < COLLAPSED_ROW_COUNT || value === selectedValue
+  )
 
   if (targets.length === 0) return header && <Card>{header}</Card>
   return (
     <Card>
       {header}
       <View role="radiogroup" aria-label={t('confirm.recipient.targets')}>
-        {targets.map((target, index) => (
+        {visibleTargets.map((target, index) => (
           <Fragment key={target.value}>
             {(index > 0 || header) && <CardDivider />}
-            <TargetRow
-              target={target}
-              isSelected={target.value === details.recipient?.target?.value}
-            />
+            <TargetRow target={target} isSelected={target.value === selectedValue} />
           </Fragment>
         ))}
       </View>
+      {visibleTargets.length < targets.length && (
+        <>
+          <CardDivider />
+          <Button
+            variant="link"
+            size="small"
+            label={t('confirm.recipient.showAll', { total: targets.length })}
+            onPress={() => setExpanded(true)}
+          />
+        </>
+      )}
     </Card>
   )
 }

@@ -42,6 +42,7 @@ export const confirm = {
     fromContacts: 'From your contacts',
     change: 'Change',
     targets: 'Numbers and addresses',
+    showAll: 'Show all {{total}}',
     targetKind: { phone: 'Phone number', email: 'E-mail address' },
     staleTarget: '{{target}} is no longer saved for {{name}}. Check it before you go on.',
     labelMissing: {
@@ -89,8 +90,8 @@ export const confirm = {
     send: 'You send it there.',
     'pick-recipient': 'You pick the person there.',
     'pick-recipient-with-copy': 'You pick the person there. The text is copied too.',
-    paste: '{{app}} can’t take this text, so it’s copied. Paste it there.',
-    'pick-recipient-and-paste': 'The text is copied. Pick the person in {{app}} and paste it.',
+    paste: 'The text will be copied. Paste it in {{app}}.',
+    'pick-recipient-and-paste': 'The text will be copied. Pick the person in {{app}} and paste it.',
     'start-call': 'Sayso can’t start a call in {{app}}. You start it there.',
     'dial-suffix': '“{{suffix}}” isn’t dialled. Enter it once the call connects.',
   },
