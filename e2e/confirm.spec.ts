@@ -128,9 +128,13 @@ test('allowing contacts in system settings completes the open command', async ({
   await expect(getRadio(page, '(415) 555-0101')).toBeChecked()
 })
 
-test('the Confirm route without a command shows Speak', async ({ app }) => {
-  await app.launch({ path: '/confirm' })
-  await expect(app.orb).toBeVisible()
+test('a reload on Confirm shows Speak with the draft on offer', async ({ app }) => {
+  await app.launch()
+  await app.speak('Call Mom')
+  await expect(app.getButton('Call')).toBeVisible()
+  await app.restart('/confirm')
+  await expect(app.getButton('Restore')).toBeVisible()
+  await expect(app.orb).toHaveCount(1)
 })
 
 test.describe('the auto-run countdown', () => {
@@ -149,14 +153,16 @@ test.describe('the auto-run countdown', () => {
     await expectOpenedUrls(app, ['tel:+14155550101'])
   })
 
-  test('is stopped by a touch outside any control', async ({ app, page }) => {
-    await page.getByRole('heading', { name: 'Call' }).tap()
-    await page.clock.runFor(3_000)
-    await expect(page.getByText('Countdown stopped')).toBeVisible()
-    await expectOpenedUrls(app, [])
-  })
+  for (const text of ['“Call Mom”', 'Stop the countdown']) {
+    test(`is stopped by a touch on ${text}`, async ({ app, page }) => {
+      await page.getByText(text).last().tap()
+      await page.clock.runFor(3_000)
+      await expect(page.getByText('Countdown stopped')).toBeVisible()
+      await expectOpenedUrls(app, [])
+    })
+  }
 
-  test('does not swallow the tap that stops it', async ({ app, page }) => {
+  test('lets the tap that stops it reach its control', async ({ app, page }) => {
     await app.getButton('Change').tap()
     await expect(getSearchField(page)).toBeVisible()
   })

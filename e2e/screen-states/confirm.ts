@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test'
+import { createHistoryRecords } from '../support/records'
 
 const TELL_ANNA = { en: 'Tell Anna that I love her', uk: 'Скажи Анні, що я її люблю' }
 const CALL_MOM = { en: 'Call Mom', uk: 'Подзвони мамі' }
@@ -73,4 +74,17 @@ export const confirmStates = [
   defineState('contacts-denied', CALL_MOM, 'confirm.access.denied', {
     launch: { controls: { contacts: { permission: 'denied' } } },
   }),
+  defineState('contacts-failed', TELL_ANNA, 'confirm.access.failed', {
+    launch: { controls: { contacts: { readResult: 'fails' } } },
+  }),
+  {
+    name: 'confirm-stale-number',
+    launch: () => ({ records: createHistoryRecords([{ target: '+1 415 555 0199' }]) }),
+    async open({ app, page, t }) {
+      await app.selectTab(t('common.tabs.history'))
+      await page.getByRole('button', { name: 'Call Mom' }).click()
+      const warning = t('confirm.recipient.staleTarget', { name: 'Mom', target: '(415) 555-0199' })
+      await expect(page.getByText(warning)).toBeVisible()
+    },
+  },
 ]

@@ -1,11 +1,13 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off'
-import type { ReactNode } from 'react'
+import { useEffect, useRef, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { Keyboard, ScrollView, TextInput, View } from 'react-native'
 import { Badge } from '@/components/ui/badge'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { useCommandDetails } from './use-confirmation'
+
+const SECTION_TITLE_HEIGHT = 28
 
 interface ConfirmBodyProps {
   /** Does not scroll, so it stays above the keyboard. */
@@ -19,9 +21,7 @@ export function ConfirmBody({ footer, children }: ConfirmBodyProps): ReactNode {
   const { isBasicParsing, spokenText } = useCommandDetails()
   return (
     <>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow gap-4 px-4 pb-3">
+      <FormScrollView>
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Text variant="caption" color="muted-foreground" numberOfLines={3} className="max-w-full">
             {t('common.quoted', { text: spokenText })}
@@ -31,8 +31,32 @@ export function ConfirmBody({ footer, children }: ConfirmBodyProps): ReactNode {
           )}
         </View>
         {children}
-      </ScrollView>
+      </FormScrollView>
       {footer && <View className="gap-2 px-4 pb-3 pt-2">{footer}</View>}
     </>
+  )
+}
+
+/** Scrolls to the focused field, which the keyboard and the raised footer could otherwise cover. */
+function FormScrollView({ children }: { children: ReactNode }): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null)
+  const contentRef = useRef<View>(null)
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (!contentRef.current) return
+      TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top) =>
+        scrollViewRef.current?.scrollTo({ y: top - SECTION_TITLE_HEIGHT })
+      )
+    })
+    return () => subscription.remove()
+  }, [])
+
+  return (
+    <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+      <View ref={contentRef} collapsable={false} className="grow gap-4 px-4 pb-3">
+        {children}
+      </View>
+    </ScrollView>
   )
 }

@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router'
+import { router, useFocusEffect } from 'expo-router'
 import { useCallback, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -14,16 +14,16 @@ import { useAndroidBack } from './use-android-back'
 import { useCommandDetails, useConfirmationState } from './use-confirmation'
 
 export function ConfirmScreen(): ReactNode {
-  const { confirmationFlow, navigator, stores } = useRuntime()
+  const { confirmationFlow, stores } = useRuntime()
   const sessionId = useConfirmationState((state) => state.sessionId)
   const hasCommand = useConfirmationState((state) => state.confirmation !== null)
 
   useFocusEffect(
     useCallback(() => {
-      // A link can open this route without a command.
-      if (stores.confirmation.getState().status === 'closed') navigator.showSpeak()
+      // A reload can restore this route without its command.
+      if (stores.confirmation.getState().status === 'closed') router.dismissTo('/')
       return confirmationFlow.stopCountdown
-    }, [confirmationFlow, navigator, stores])
+    }, [confirmationFlow, stores])
   )
 
   /** Observes every touch without claiming it. */

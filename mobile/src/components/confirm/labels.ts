@@ -31,6 +31,5 @@ export function describeRelation(
 
 /** `label` can be the user's own text, so it is never used as an i18next key. */
 function translateLabel(label: string, translations: Record<string, string>): string {
-  const key = label.replace(/\s/g, '').toLowerCase()
-  return new Map(Object.entries(translations)).get(key) ?? label
+  return new Map(Object.entries(translations)).get(label.toLowerCase()) ?? label
 }

@@ -120,10 +120,6 @@ export const confirm = {
     school: 'School',
     other: 'Other',
     pager: 'Pager',
-    workmobile: 'Work mobile',
-    homefax: 'Home fax',
-    workfax: 'Work fax',
-    otherfax: 'Fax',
   },
   relationLabels: {
     mother: 'mother',

@@ -120,10 +120,6 @@ export const confirm = {
     school: 'Школа',
     other: 'Інший',
     pager: 'Пейджер',
-    workmobile: 'Робочий мобільний',
-    homefax: 'Домашній факс',
-    workfax: 'Робочий факс',
-    otherfax: 'Факс',
   },
   relationLabels: {
     mother: 'мати',
