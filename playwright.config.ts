@@ -13,6 +13,7 @@ export default defineConfig({
   projects: [
     { name: 'tests', testMatch: '*.spec.ts' },
     { name: 'all-states', testMatch: 'screenshots/all-states.ts' },
+    { name: 'readme', testMatch: 'screenshots/readme.ts', use: { deviceScaleFactor: 2 } },
   ],
   use: {
     viewport: { width: 390, height: 844 },

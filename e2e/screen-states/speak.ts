@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test'
 import { buildDraftRecord } from '../../dev/bench/support/dictation'
+import { createUsage } from '../support/records'
 
 const LONG_PHRASES = {
   en: 'Tell Anna that I’m leaving work now. I’ll pick her up at seven by the',
@@ -8,10 +9,6 @@ const LONG_PHRASES = {
 const NON_COMMANDS = { en: 'What’s the weather like', uk: 'Яка сьогодні погода' }
 
 const buildDraft = (language) => buildDraftRecord(LONG_PHRASES[language], language)
-
-function buildExhaustedUsage() {
-  return { date: new Date().toLocaleDateString('sv'), commandsUsed: 3, rewardedGranted: 0 }
-}
 
 async function speakNonCommand({ app, page, t, language }) {
   await app.speak(NON_COMMANDS[language])
@@ -85,7 +82,7 @@ export const speakStates = [
   {
     name: 'speak-restore-banner-at-limit',
     launch: (language) => ({
-      records: { draft: buildDraft(language), usage: buildExhaustedUsage() },
+      records: { draft: buildDraft(language), usage: createUsage(3) },
     }),
   },
   {

@@ -3,7 +3,7 @@ import { listAccessibilityViolations } from '../support/accessibility'
 import { DISPLAY_VARIANTS } from '../support/display-variants'
 import { expect, test } from '../support/fixtures'
 import { openScreenState } from '../support/open-screen-state'
-import { saveScreenshot } from './save-screenshot'
+import { takeScreenshot } from './take-screenshot'
 
 for (const state of screenStates) {
   for (const variant of DISPLAY_VARIANTS) {
@@ -11,7 +11,7 @@ for (const state of screenStates) {
     test(name, async ({ app, page }) => {
       await page.setViewportSize(variant.viewport)
       await openScreenState(app, state, variant)
-      await saveScreenshot(page, `screenshots/${name}.png`)
+      await takeScreenshot(page, `screenshots/${name}.png`)
       expect(await listAccessibilityViolations(page)).toEqual([])
     })
   }
