@@ -12,7 +12,9 @@ import { OrbLayer } from './orb-layer'
 import { useAppearanceWeight } from './use-appearance'
 
 const PRESS_DEPTH = 0.08
-const GLYPH_HIDDEN_SCALE = 0.5
+// In a blend, the background must not show through the discs, and two glyphs must not overlap.
+const DISC_BLEND = { opacityExponent: 0.4 }
+const GLYPH_BLEND = { opacityExponent: 2.5, hiddenScale: 0.5 }
 const GLYPH_PROPS = { size: 46, color: ORB_GLYPH_COLOR, strokeWidth: ICON_STROKE_WIDTH }
 
 export function OrbCore(): ReactNode {
@@ -22,30 +24,30 @@ export function OrbCore(): ReactNode {
   }))
   return (
     <Animated.View style={[styles.disc, pressStyle]}>
-      <OrbLayer appearances={['idle', 'tapped', 'held', 'processing']}>
+      <OrbLayer appearances={['idle', 'tapped', 'held', 'processing']} {...DISC_BLEND}>
         <CoreDisc fill="ready" />
       </OrbLayer>
-      <OrbLayer appearances={['disabled']}>
+      <OrbLayer appearances={['disabled']} {...DISC_BLEND}>
         <CoreDisc fill="disabled" />
       </OrbLayer>
-      <OrbLayer appearances={['error']}>
+      <OrbLayer appearances={['error']} {...DISC_BLEND}>
         <CoreDisc fill="error" />
       </OrbLayer>
 
-      <OrbLayer appearances={['idle', 'disabled', 'held']} hiddenScale={GLYPH_HIDDEN_SCALE}>
+      <OrbLayer appearances={['idle', 'disabled', 'held']} {...GLYPH_BLEND}>
         <Mic {...GLYPH_PROPS} />
       </OrbLayer>
-      <OrbLayer appearances={['tapped']} hiddenScale={GLYPH_HIDDEN_SCALE}>
+      <OrbLayer appearances={['tapped']} {...GLYPH_BLEND}>
         <View style={styles.stopSquare} />
       </OrbLayer>
-      <OrbLayer appearances={['processing']} hiddenScale={GLYPH_HIDDEN_SCALE}>
+      <OrbLayer appearances={['processing']} {...GLYPH_BLEND}>
         <View className="flex-row gap-1">
           <View style={styles.dot} />
           <View style={styles.dot} />
           <View style={styles.dot} />
         </View>
       </OrbLayer>
-      <OrbLayer appearances={['error']} hiddenScale={GLYPH_HIDDEN_SCALE}>
+      <OrbLayer appearances={['error']} {...GLYPH_BLEND}>
         <MicOff {...GLYPH_PROPS} />
       </OrbLayer>
     </Animated.View>

@@ -10,14 +10,21 @@ interface OrbLayerProps {
   appearances: OrbAppearance[]
   /** The scale that the layer grows from as it fades in. */
   hiddenScale?: number
+  /** Below 1, the layer stays solid for longer in a blend. Above 1, it clears sooner. */
+  opacityExponent?: number
   children: ReactNode
 }
 
 /** Centres `children` and shows them while the orb has one of `appearances`. */
-export function OrbLayer({ appearances, hiddenScale = 1, children }: OrbLayerProps): ReactNode {
+export function OrbLayer({
+  appearances,
+  hiddenScale = 1,
+  opacityExponent = 1,
+  children,
+}: OrbLayerProps): ReactNode {
   const weight = useAppearanceWeight(...appearances)
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: weight.get(),
+    opacity: weight.get() ** opacityExponent,
     transform: [{ scale: hiddenScale + (1 - hiddenScale) * weight.get() }],
   }))
   return <Animated.View style={[styles.layer, animatedStyle]}>{children}</Animated.View>

@@ -9,7 +9,7 @@ import { useTheme } from '@/lib/theme/use-theme'
 import { MAX_FONT_SCALE } from './text'
 
 const getTextInputClassName = cva(
-  'min-h-[54px] rounded-lg border border-input bg-card px-4 py-3 text-foreground focus:border-primary web:outline-primary web:placeholder-shown:text-foreground',
+  'min-h-[54px] rounded-lg border border-input bg-card px-4 py-3 text-foreground focus:border-primary web:outline-none web:placeholder-shown:text-foreground',
   { variants: { variant: { body: 'font-sans text-base', message: 'font-serif text-xl' } } }
 )
 
