@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
-import { Button } from '@/components/ui/button'
 import { Text } from '@/components/ui/text'
 import { useAnnouncement } from '@/lib/use-announcement'
 import { Avatar } from './avatar'
+import { ChangeRecipientButton } from './change-recipient-button'
 import { CountdownRing } from './countdown-ring'
 import type { FormProps } from './form-props'
 import { TargetPicker } from './target-picker'
@@ -45,12 +45,7 @@ export function CallForm({ recipient, onChangeRecipient }: FormProps): ReactNode
                 : t('confirm.countdown.ready')}
             </Text>
           )}
-          <Button
-            variant="link"
-            size="small"
-            label={t('confirm.recipient.change')}
-            onPress={onChangeRecipient}
-          />
+          <ChangeRecipientButton onPress={onChangeRecipient} />
         </View>
       </View>
       <TargetWarning recipient={recipient} />

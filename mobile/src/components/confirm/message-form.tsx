@@ -6,6 +6,7 @@ import { MessengerSelector } from '@/components/channel/messenger-selector'
 import { Button } from '@/components/ui/button'
 import { Section } from '@/components/ui/section'
 import { useRuntime } from '@/lib/use-runtime'
+import { ChangeRecipientButton } from './change-recipient-button'
 import type { FormProps } from './form-props'
 import { MessageEditor } from './message-editor'
 import { PersonSummary } from './person-summary'
@@ -64,12 +65,7 @@ function RecipientRow({ recipient, onChangeRecipient }: FormProps): ReactNode {
     : t('confirm.recipient.fromContacts')
   return (
     <PersonSummary name={recipient.displayName} isContact={!manualTarget} captions={[caption]}>
-      <Button
-        variant="link"
-        size="small"
-        label={t('confirm.recipient.change')}
-        onPress={onChangeRecipient}
-      />
+      <ChangeRecipientButton onPress={onChangeRecipient} />
     </PersonSummary>
   )
 }

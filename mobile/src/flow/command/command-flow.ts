@@ -13,12 +13,17 @@ import type { FlowContext } from '../flow-context'
 import { getConfirmationContext } from './confirmation-context'
 import type { ConfirmationFlow } from './confirmation-flow'
 
-export type SubmitResult = 'confirming' | 'not-a-command' | 'limit-reached' | 'aborted'
+interface SubmitOptions {
+  /** False for a restored draft, which never auto-runs. */
+  allowsAutoRun: boolean
+}
 
-/** The ways into Confirm. This is the only module that counts a command. */
+type SubmitResult = 'confirming' | 'not-a-command' | 'limit-reached' | 'aborted'
+
+/** The entry points of Confirm. This is the only module that counts a command. */
 export interface CommandFlow {
   /** Parses the stored draft, counts it and opens Confirm. Every other result keeps the draft. */
-  submitDraft(signal: AbortSignal): Promise<SubmitResult>
+  submitDraft(signal: AbortSignal, options: SubmitOptions): Promise<SubmitResult>
   /** Reopens a draft that has been parsed, without auto-run. Counts it unless it was counted. */
   restoreConfirmation(): SubmitResult
   /** Counts a history entry as a new command and opens Confirm. The draft is not affected. */
@@ -40,7 +45,7 @@ export function createCommandFlow(
 ): CommandFlow {
   const { clock, navigator, parseClient, stores } = context
 
-  async function submitDraft(signal: AbortSignal): Promise<SubmitResult> {
+  async function submitDraft(signal: AbortSignal, options: SubmitOptions): Promise<SubmitResult> {
     const submittedDraft = stores.draft.getState().draft
     if (!submittedDraft?.transcript.trim()) return 'not-a-command'
     const { id, transcript, language } = submittedDraft
@@ -54,7 +59,7 @@ export function createCommandFlow(
     const spokenCommand = { transcript, language, serverResponse }
     const confirmation = createConfirmation(spokenCommand, getConfirmationContext(context))
     if (!confirmation) return 'not-a-command'
-    return confirmDraft(draft, confirmation, { allowsAutoRun: true })
+    return confirmDraft(draft, confirmation, options)
   }
 
   function restoreConfirmation(): SubmitResult {
@@ -66,7 +71,7 @@ export function createCommandFlow(
   function confirmDraft(
     draft: Draft,
     confirmation: Confirmation,
-    { allowsAutoRun }: { allowsAutoRun: boolean }
+    { allowsAutoRun }: SubmitOptions
   ): SubmitResult {
     const isCounted = draft.state === 'confirming' || allowanceFlow.consumeCommand()
     const state = isCounted ? 'confirming' : 'parsed'

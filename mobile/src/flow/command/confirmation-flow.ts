@@ -21,7 +21,7 @@ interface OpenOptions {
   allowsAutoRun: boolean
 }
 
-export type ConfirmationEdit = (current: Confirmation, context: ConfirmationContext) => Confirmation
+type ConfirmationEdit = (current: Confirmation, context: ConfirmationContext) => Confirmation
 
 /** Runs Confirm for a command that has been counted, from opening to the handoff. */
 export interface ConfirmationFlow {

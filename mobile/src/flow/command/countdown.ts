@@ -4,7 +4,7 @@ import type { PermissionFlow } from '../permission-flow'
 export const COUNTDOWN_SECONDS = 3
 
 /** The auto-run countdown. It is armed first, so that a stop also prevents a start that is pending. */
-export interface Countdown {
+interface Countdown {
   arm(): void
   startIfArmed(): void
   stop(): void

@@ -3,10 +3,10 @@ import type { HandoffFailure } from '@/stores/confirmation-store'
 import type { FlowContext } from '../flow-context'
 
 /** `declined` means that the user cancelled the system's call prompt. */
-export type HandoffResult = 'opened' | 'unavailable' | 'declined' | HandoffFailure
+type HandoffResult = 'opened' | 'unavailable' | 'declined' | HandoffFailure
 
 /** No method rejects. */
-export interface HandoffRunner {
+interface HandoffRunner {
   canOpenUrl(url: string): Promise<boolean>
   /** Opens the other app. History has an entry for `plan` only if the result is `opened`. */
   runHandoff(plan: HandoffPlan): Promise<HandoffResult>

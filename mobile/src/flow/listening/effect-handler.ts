@@ -30,7 +30,8 @@ export function createEffectHandler(
 
   async function parseDraft(parseId: number, sendEvent: SendEvent): Promise<void> {
     parseController = new AbortController()
-    const outcome = await commandFlow.submitDraft(parseController.signal)
+    const allowsAutoRun = !stores.listening.getState().isRestored
+    const outcome = await commandFlow.submitDraft(parseController.signal, { allowsAutoRun })
     sendEvent({ type: 'parse-result', parseId, isCommand: outcome !== 'not-a-command' })
   }
 

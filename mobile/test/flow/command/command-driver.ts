@@ -17,9 +17,13 @@ export function storeDraft(runtime, transcript) {
   return draft
 }
 
+export function submitDraft(runtime, signal = new AbortController().signal) {
+  return runtime.commandFlow.submitDraft(signal, { allowsAutoRun: true })
+}
+
 export async function submitTranscript(runtime, transcript) {
   storeDraft(runtime, transcript)
-  const result = await runtime.commandFlow.submitDraft(new AbortController().signal)
+  const result = await submitDraft(runtime)
   await flushPromises()
   return result
 }

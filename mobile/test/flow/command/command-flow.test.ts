@@ -8,6 +8,7 @@ import {
   getDraft,
   getUsedCount,
   storeDraft,
+  submitDraft,
   submitTranscript,
 } from './command-driver'
 
@@ -49,7 +50,7 @@ describe('submitDraft', () => {
     const resolveParse = deferNextCall(runtime.parseClient.requestParse)
     const draft = storeDraft(runtime, 'Call Mom')
     const controller = new AbortController()
-    const submission = runtime.commandFlow.submitDraft(controller.signal)
+    const submission = submitDraft(runtime, controller.signal)
     controller.abort()
     resolveParse(null)
 
@@ -60,7 +61,7 @@ describe('submitDraft', () => {
 
   test('does not overwrite a draft that replaced the submitted one', async () => {
     storeDraft(runtime, 'Call Mom')
-    const submission = runtime.commandFlow.submitDraft(new AbortController().signal)
+    const submission = submitDraft(runtime)
     const newDraft = storeDraft(runtime, 'Text Anna')
 
     expect(await submission).toBe('aborted')

@@ -6,6 +6,7 @@ import {
   flushPromises,
   getConfirmState,
   getOpenedUrls,
+  storeDraft,
   submitTranscript,
 } from './command-driver'
 
@@ -78,6 +79,14 @@ test('does not start for a restored draft', async () => {
   runtime.commandFlow.restoreConfirmation()
   await flushPromises()
   expect(getConfirmState(runtime).countdown).toBeNull()
+})
+
+test('does not start for a restored dictation that is continued', async () => {
+  storeDraft(runtime, 'Call Mom')
+  runtime.listeningFlow.restoreDraft()
+  runtime.listeningFlow.submitText()
+  await flushPromises()
+  expect(getConfirmState(runtime)).toMatchObject({ status: 'open', countdown: null })
 })
 
 test('starts for a repeated call', async () => {
