@@ -3,6 +3,9 @@ import { createHistoryRecords, createUsage } from './support/records'
 
 const LISTENING_HINT = 'Tap when you’re done'
 
+// Chromium logs an error for a haptic that comes before the first tap, as it does after a link.
+test.beforeEach(({ page }) => page.addInitScript(() => (navigator.vibrate = () => true)))
+
 test('acceptance check 11: widget launch', async ({ app, page }) => {
   await app.launch({ path: '/?listen=1', controls: { recognizer: { phrase: 'Call Mom' } } })
   await expect(page.getByText(LISTENING_HINT)).toBeVisible()
@@ -49,7 +52,7 @@ test.describe('the widget preview', () => {
 
   test('repeats a command each time that it is tapped', async ({ app }) => {
     for (const expectedCount of [1, 2]) {
-      await app.getButton('Repeat: Mom, Phone').last().click()
+      await app.getButton('Repeat: Mom, Phone').click()
       await app.getButton('Call').click()
       await expect.poll(() => app.getOpenedUrls()).toHaveLength(expectedCount)
     }

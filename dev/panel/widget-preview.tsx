@@ -20,6 +20,7 @@ import { sendLaunchLink, URL_SCHEME } from '../stand-ins/launch-links'
 
 const FRAME_CLASS_NAME = 'h-[158px] rounded-[22px] border border-border bg-background p-3'
 const TILE_CLASS_NAME = 'flex-1 justify-center rounded-[10px] border border-border px-2'
+const BODY_STYLE = { fontSize: 13, lineHeight: 16 }
 const CAPTION_STYLE = { fontSize: 12, lineHeight: 16 }
 
 /** The medium, small and Lock Screen widgets, at their sizes on a 390 pt wide iPhone. */
@@ -29,7 +30,7 @@ export function WidgetPreview({ feed }: { feed: WidgetFeed }): ReactNode {
   return (
     <View testID="widget-preview" className="max-w-[338px] gap-3">
       <View className={`${FRAME_CLASS_NAME} flex-row gap-3`}>
-        <View className="w-[92px]">
+        <View className="w-[84px]">
           <ListenButton t={t} />
         </View>
         {tiles.length > 0 ? <CommandGrid tiles={tiles} /> : <EmptyState t={t} />}
@@ -92,8 +93,8 @@ function CommandButton({ tile }: { tile: CommandTile | undefined }): ReactNode {
       role="button"
       aria-label={tile.accessibilityLabel}
       onPress={() => sendLaunchLink(tile.url)}
-      className={`${TILE_CLASS_NAME} gap-1 bg-card active:opacity-70`}>
-      <Text variant="captionMedium" numberOfLines={1}>
+      className={`${TILE_CLASS_NAME} gap-0.5 bg-card active:opacity-70`}>
+      <Text variant="captionMedium" numberOfLines={2} style={BODY_STYLE}>
         {tile.name}
       </Text>
       <View className="flex-row items-center gap-1">
@@ -107,7 +108,11 @@ function CommandButton({ tile }: { tile: CommandTile | undefined }): ReactNode {
 function EmptyState({ t }: { t: TFunction }): ReactNode {
   return (
     <View className={TILE_CLASS_NAME}>
-      <Text variant="captionMedium" color="muted-foreground" className="text-center">
+      <Text
+        variant="captionMedium"
+        color="muted-foreground"
+        className="text-center"
+        style={BODY_STYLE}>
         {t('widgets.empty')}
       </Text>
     </View>

@@ -101,8 +101,8 @@ function buildWidgetPreview(): ImageSpec {
   const fontUrl = `data:font/ttf;base64,${readFileSync(TITLE_FONT_PATH, 'base64')}`
   const tiles = (['phone', 'messages', 'telegram', 'mail'] as const).map(
     (channel, index) => `
-      <g transform="translate(${116 + (index % 2) * 108} ${12 + Math.floor(index / 2) * 70})">
-        <rect width="102" height="64" rx="10" fill="${colors.card}" stroke="${colors.border}"/>
+      <g transform="translate(${108 + (index % 2) * 112} ${12 + Math.floor(index / 2) * 70})">
+        <rect width="106" height="64" rx="10" fill="${colors.card}" stroke="${colors.border}"/>
         <rect x="10" y="17" width="64" height="9" rx="4.5" fill="${colors.border}"/>
         <g transform="translate(17 42)">${centerSvg(buildGlyphSvg(channel, colors.primary), 14)}</g>
         <rect x="29" y="38.5" width="36" height="7" rx="3.5" fill="${colors.muted}"/>
@@ -111,8 +111,8 @@ function buildWidgetPreview(): ImageSpec {
   const svg = `<svg viewBox="0 0 338 158">
     <style>@font-face { font-family: Title; src: url(${fontUrl}) }</style>
     <rect width="338" height="158" rx="22" fill="${colors.background}"/>
-    <g transform="translate(58 64)">${centerSvg(buildOrbSvg('light'), 80)}</g>
-    <text x="58" y="130" text-anchor="middle" font-family="Title" font-size="19" fill="${colors.foreground}">Sayso</text>
+    <g transform="translate(54 64)">${centerSvg(buildOrbSvg('light'), 80)}</g>
+    <text x="54" y="130" text-anchor="middle" font-family="Title" font-size="19" fill="${colors.foreground}">Sayso</text>
     ${tiles.join('')}
   </svg>`
   return { width: 676, height: 316, svg }

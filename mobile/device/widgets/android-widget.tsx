@@ -18,12 +18,13 @@ import { buildCommandTile, TILE_ROWS } from './command-tile'
 // All sizes are in dp.
 const PADDING = 12
 const TILE_GAP = 6
-const LISTEN_COLUMN_WIDTH = 92
+const LISTEN_COLUMN_WIDTH = 84
 const MAX_ORB_SIZE = 80
 /** The height of the two lines under the orb, with their margin. */
 const CAPTION_HEIGHT = 54
 /** A narrower widget shows only the orb. */
 const MIN_WIDTH_WITH_COMMANDS = 270
+const MIN_HEIGHT_WITH_TWO_LINE_NAMES = 150
 
 const FILL_ROW: FlexWidgetStyle = { flex: 1, width: 0, height: 'match_parent' }
 
@@ -123,7 +124,7 @@ function CommandGrid(props: WidgetProps): JSX.Element {
 }
 
 function CommandButton(props: WidgetProps & { index: number }): JSX.Element {
-  const { commands, index, colorScheme, urlScheme, t } = props
+  const { commands, index, size, colorScheme, urlScheme, t } = props
   const colors = COLOR_TOKENS[colorScheme]
   const command = commands[index]
   if (!command) return <FlexWidget style={buildOutlineStyle(colorScheme)} />
@@ -136,11 +137,11 @@ function CommandButton(props: WidgetProps & { index: number }): JSX.Element {
       style={{ ...buildOutlineStyle(colorScheme), backgroundColor: colors.card }}>
       <TextWidget
         text={tile.name}
-        maxLines={1}
+        maxLines={size.height >= MIN_HEIGHT_WITH_TWO_LINE_NAMES ? 2 : 1}
         truncate="END"
-        style={{ fontFamily: FONT_FAMILIES['sans-medium'], fontSize: 14, color: colors.foreground }}
+        style={{ fontFamily: FONT_FAMILIES['sans-medium'], fontSize: 13, color: colors.foreground }}
       />
-      <FlexWidget style={{ flexDirection: 'row', alignItems: 'center', marginTop: 4 }}>
+      <FlexWidget style={{ flexDirection: 'row', alignItems: 'center', marginTop: 2 }}>
         <SvgWidget
           svg={buildGlyphSvg(tile.channel, colors.primary)}
           style={{ width: 14, height: 14, marginRight: 4 }}
@@ -161,7 +162,7 @@ function EmptyState({ colorScheme, t }: WidgetProps): JSX.Element {
         text={t('widgets.empty')}
         style={{
           fontFamily: FONT_FAMILIES['sans-medium'],
-          fontSize: 14,
+          fontSize: 13,
           textAlign: 'center',
           color: COLOR_TOKENS[colorScheme]['muted-foreground'],
         }}
