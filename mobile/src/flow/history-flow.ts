@@ -44,7 +44,7 @@ export function createHistoryFlow({ clock, stores }: FlowContext): HistoryFlow {
   function clearHistory(): Promise<void> {
     // Shown first, so that the notice of a storage failure replaces it.
     stores.notice.getState().showNotice('historyCleared')
-    return history.purgeEntries(history.getState().entries.map(({ id }) => id))
+    return history.clearEntries()
   }
 
   // Timers do not run while the app is suspended, so deadlines are also checked on return.

@@ -48,6 +48,8 @@ export interface HistoryStore extends StoreApi<HistoryState> {
   removeEntry(id: string): Promise<void>
   setDeletedAt(id: string, deletedAt: string | null): Promise<void>
   purgeEntries(ids: string[]): Promise<void>
+  /** Also removes the records that could not be loaded, since they contain the user's words. */
+  clearEntries(): Promise<void>
 }
 
 /** Returns a new array on each call, so components wrap it in `useShallow`. */
@@ -100,12 +102,18 @@ export async function loadHistoryStore(records: RecordStorage): Promise<HistoryS
     await writeEntry(updatedEntry)
   }
 
+  function clearEntries(): Promise<void> {
+    lastAddition = null
+    store.setState({ entries: [] })
+    return records.removeRecords(KEY_PREFIX)
+  }
+
   // The app may have been terminated before a deletion or an eviction was completed.
   const retainedEntries = selectVisibleEntries(store.getState()).slice(0, MAX_ENTRY_COUNT)
   const staleEntries = storedEntries.filter((entry) => !retainedEntries.includes(entry))
   await purgeEntries(staleEntries.map(({ id }) => id))
 
-  return { ...store, addEntry, removeEntry, setDeletedAt, purgeEntries }
+  return { ...store, addEntry, removeEntry, setDeletedAt, purgeEntries, clearEntries }
 }
 
 async function readEntries(records: RecordStorage): Promise<HistoryEntry[]> {

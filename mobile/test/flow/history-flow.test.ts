@@ -84,6 +84,12 @@ test('cleared history stays empty after a restart', async () => {
   expect(getVisibleIds(await restartApp(runtime))).toEqual([])
 })
 
+test('clearing the history also erases the words of a corrupt entry', async () => {
+  runtime.storage.items.set('sayso/history/entry-2', '{"version":1,"data":{"spokenText":"Tell Anna')
+  await (await restartApp(runtime)).historyFlow.clearHistory()
+  expect([...runtime.storage.items.values()].join()).not.toContain('Tell Anna')
+})
+
 test('Undo restores nothing after the history is cleared', async () => {
   runtime.historyFlow.deleteEntry('entry-2')
   await runtime.historyFlow.clearHistory()
