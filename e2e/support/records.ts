@@ -1,12 +1,13 @@
 import { getLocalDate } from '@sayso/core/allowance'
+import type { HistoryEntry } from '../../mobile/src/stores/history-store'
 
 /** Today's usage record. */
-export function createUsage(commandsUsed, rewardedGranted = 0) {
+export function createUsage(commandsUsed: number, rewardedGranted = 0) {
   return { date: getLocalDate(Date.now()), commandsUsed, rewardedGranted }
 }
 
 /** Records for `app.launch`. Each of `overrides` changes a call to Mom, and the first is the newest. */
-export function createHistoryRecords(overrides) {
+export function createHistoryRecords(overrides: Partial<HistoryEntry>[]) {
   const entries = overrides.map((override, index) => ({
     id: `entry-${index}`,
     spokenText: 'Call Mom',
