@@ -18,7 +18,7 @@ import {
 import { createNounMention, followsPreposition } from './noun-mentions.ts'
 import { lookUpNoun, readNominal } from './nouns.ts'
 import { describePronoun } from './pronouns.ts'
-import { getVerbForm } from './verbs.ts'
+import { analyzeVerb, getVerbForm } from './verbs.ts'
 
 /** A run of tokens between conjunctions or punctuation, with at most one finite verb. */
 export interface Clause {
@@ -77,6 +77,8 @@ export function readVerbForm(tokens: readonly BodyToken[], index: number): VerbF
   if (isPreposition(getKey(tokens, index - 1)) || getKey(tokens, index + 1) === 'ласка') return null
   const form = getVerbForm(key)
   if (form === null || hasNameCapital(tokens, index) || lookUpNoun(key).length > 0) return null
+  // A name that starts a sentence can have the ending of a verb: "Броніслав".
+  if (tokens[index]?.isCapitalized && form.startsWith('past') && !analyzeVerb(key)) return null
   if (key !== 'може') return isInvariableWord(key) ? null : form
   // Before a finite verb "може" means "perhaps".
   const nextForm = getVerbForm(getKey(tokens, index + 1))

@@ -2,8 +2,7 @@ import type { Mood } from '../segments.ts'
 import { createWordSet, getKey, MAX_SCAN_LENGTH, skipWhile, type BodyToken } from '../tokens.ts'
 import type { ReportingFrame } from '../types.ts'
 import { getAdjectivePlural } from './adjectives.ts'
-import { hasPreverbalSubject, splitClauses, type Clause } from './clauses.ts'
-import type { VerbForm } from './conjugation.ts'
+import { hasPreverbalSubject, readVerbForm, splitClauses, type Clause } from './clauses.ts'
 import {
   isInvariableWord,
   isPreposition,
@@ -33,11 +32,11 @@ export function classifyMood(
 function isRequest(tokens: readonly BodyToken[], frame: ReportingFrame): boolean {
   const opener = getKey(tokens, 0)
   if (JUSSIVE_MARKERS.has(opener)) {
-    return listVerbForms(tokens).some((form) => form.startsWith('third'))
+    return tokens.some((_token, index) => readVerbForm(tokens, index)?.startsWith('third'))
   }
   if (PURPOSE_MARKERS.has(opener)) {
     // With an infinitive, "щоб" starts a purpose clause: "щоб встигнути, треба виїхати".
-    const forms = listVerbForms(tokens)
+    const forms = splitClauses(tokens).flatMap((clause) => clause.verb?.form ?? [])
     return forms[0] !== 'infinitive' && forms.some((form) => form.startsWith('past'))
   }
   return frame.introducer !== 'complementizer' && isInfinitiveRequest(tokens, frame)
@@ -71,8 +70,4 @@ function hasPreverbalPredicate(tokens: readonly BodyToken[], clause: Clause): bo
 /** In "перевірити чи зачинені двері" the question is the verb's object. */
 function takesQuestion(infinitive: string): boolean {
   return /^(?:перевір|подив|глян|дізна|спита|запита|уточн|сказа|написа|повідом)/.test(infinitive)
-}
-
-function listVerbForms(tokens: readonly BodyToken[]): VerbForm[] {
-  return splitClauses(tokens).flatMap((clause) => clause.verb?.form ?? [])
 }
