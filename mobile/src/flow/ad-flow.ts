@@ -24,8 +24,9 @@ export function createAdFlow(context: FlowContext, allowanceFlow: AllowanceFlow)
     rewardedAdStore.setState({ isInProgress: true })
     try {
       const result = await requestRewardedAd(ads)
-      if (result === 'completed') allowanceFlow.grantReward()
-      else showNotice('adClosedEarly')
+      if (result !== 'completed') return showNotice('adClosedEarly')
+      const isGranted = allowanceFlow.grantReward()
+      if (isGranted) showNotice('rewardGranted')
     } catch {
       showNotice('adUnavailable')
     } finally {

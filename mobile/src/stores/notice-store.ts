@@ -14,6 +14,7 @@ export type NoticeCode =
   | 'purchasesRestored'
   | 'nothingToRestore'
   | 'restoreFailed'
+  | 'rewardGranted'
 
 interface NoticeState {
   code: NoticeCode | null

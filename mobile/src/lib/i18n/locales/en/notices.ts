@@ -10,4 +10,5 @@ export const notices = {
   purchasesRestored: 'Your plan is restored.',
   nothingToRestore: 'This store account has no active subscription.',
   restoreFailed: 'Couldn’t reach the store. Check your connection and try again.',
+  rewardGranted: 'You have one more command today.',
 }

@@ -10,4 +10,5 @@ export const notices = {
   purchasesRestored: 'Ваш тариф відновлено.',
   nothingToRestore: 'У цьому обліковому записі немає активної підписки.',
   restoreFailed: 'Магазин не відповідає. Перевірте з’єднання і спробуйте ще раз.',
+  rewardGranted: 'На сьогодні є ще одна команда.',
 }
