@@ -52,7 +52,8 @@ test.describe('the widget preview', () => {
 
   test('repeats a command each time that it is tapped', async ({ app }) => {
     for (const expectedCount of [1, 2]) {
-      await app.getButton('Repeat: Mom, Phone').click()
+      // A repeat adds a newer entry with the same label, so the original is the last.
+      await app.getButton('Repeat: Mom, Phone').last().click()
       await app.getButton('Call').click()
       await expect.poll(() => app.getOpenedUrls()).toHaveLength(expectedCount)
     }

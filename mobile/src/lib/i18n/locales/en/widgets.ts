@@ -1,5 +1,3 @@
-import { history } from './history'
-
 // The native projects get these strings at prebuild, so they can't use interpolation or plurals.
 export const widgets = {
   listen: 'Speak a command',
@@ -8,5 +6,5 @@ export const widgets = {
   homeScreenDescription: 'Speak a command, or repeat a recent one.',
   repeat: 'Repeat',
   unnamed: 'No name',
-  empty: history.empty.title,
+  empty: 'Your commands will appear here.',
 }

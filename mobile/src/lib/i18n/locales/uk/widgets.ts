@@ -1,5 +1,3 @@
-import { history } from './history'
-
 export const widgets = {
   listen: 'Сказати команду',
   listenHint: 'Говорити',
@@ -7,5 +5,5 @@ export const widgets = {
   homeScreenDescription: 'Скажіть нову команду або повторіть недавню.',
   repeat: 'Повторити',
   unnamed: 'Без імені',
-  empty: history.empty.title,
+  empty: 'Тут з’являться ваші команди.',
 }
