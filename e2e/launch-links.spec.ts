@@ -3,9 +3,6 @@ import { createHistoryRecords, createUsage } from './support/records'
 
 const LISTENING_HINT = 'Tap when you’re done'
 
-// Chromium logs an error for a haptic that comes before the first tap, as it does after a link.
-test.beforeEach(({ page }) => page.addInitScript(() => (navigator.vibrate = () => true)))
-
 test('acceptance check 11: widget launch', async ({ app, page }) => {
   await app.launch({ path: '/?listen=1', controls: { recognizer: { phrase: 'Call Mom' } } })
   await expect(page.getByText(LISTENING_HINT)).toBeVisible()

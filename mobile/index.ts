@@ -5,6 +5,7 @@ import { createApp } from '@/create-app'
 import { systemAppLifecycle } from './device/app-lifecycle'
 import { buildSettings } from './device/build-settings'
 import { createSystemContacts } from './device/contacts/system-contacts'
+import { playSystemHaptic } from './device/haptics'
 import { createHttpParseClient } from './device/http-parse-client'
 import { systemLaunchLinks } from './device/launch-links'
 import { systemLinkOpener } from './device/link-opener'
@@ -19,6 +20,7 @@ registerRootComponent(
     appLifecycle: systemAppLifecycle,
     storage: AsyncStorage,
     recognizer: systemRecognizer,
+    playHaptic: playSystemHaptic,
     contacts: createSystemContacts(),
     linkOpener: systemLinkOpener,
     launchLinks: systemLaunchLinks,

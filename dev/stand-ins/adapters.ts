@@ -1,5 +1,7 @@
+import { playSystemHaptic } from '@sayso/mobile/device/haptics'
 import { createHttpParseClient } from '@sayso/mobile/device/http-parse-client'
 import { createElement } from 'react'
+import { Platform } from 'react-native'
 import type { Adapters } from '@/ports/adapters'
 import { FakeBanner } from './ad-views'
 import { adControls, createFakeAds } from './ads'
@@ -22,6 +24,8 @@ export function createDevAdapters(): Adapters {
     appLifecycle: controllableAppLifecycle,
     storage: faultInjectingStorage,
     recognizer: switchableRecognizer,
+    // A browser logs an error for a vibration that precedes the first tap, as after a launch link.
+    playHaptic: Platform.OS === 'web' ? () => undefined : playSystemHaptic,
     contacts: fakeContacts,
     linkOpener: fakeLinkOpener,
     launchLinks: controllableLaunchLinks,

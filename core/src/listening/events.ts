@@ -29,6 +29,8 @@ export type ListeningEvent =
   /** Sent at the time that `getNextDeadline` returns. Harmless at any other time. */
   | { type: 'tick' }
 
+export type HapticKind = 'light' | 'error'
+
 export type ListeningEffect =
   | { type: 'request-permission' }
   | { type: 'refresh-permission' }
@@ -44,7 +46,7 @@ export type ListeningEffect =
   | { type: 'start-parse'; parseId: number }
   | { type: 'abort-parse' }
   | { type: 'report-transcript-limit' }
-  | { type: 'play-haptic'; kind: 'light' | 'error' }
+  | { type: 'play-haptic'; kind: HapticKind }
 
 /** The result of one event. While it is being built, `state` is a private shallow copy. */
 export interface Transition {

@@ -1,4 +1,4 @@
-export type { ListeningEffect, ListeningEvent, StartConditions } from './events.ts'
+export type { HapticKind, ListeningEffect, ListeningEvent, StartConditions } from './events.ts'
 export { applyListeningEvent } from './machine.ts'
 export type { RecognitionErrorCode, RecognitionEvent } from './recognition-event.ts'
 export {

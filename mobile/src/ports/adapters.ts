@@ -1,3 +1,4 @@
+import type { HapticKind } from '@sayso/core/listening'
 import type { Ads } from './ads'
 import type { AppLifecycle } from './app-lifecycle'
 import type { Billing } from './billing'
@@ -22,6 +23,7 @@ export interface Adapters {
   appLifecycle: AppLifecycle
   storage: KeyValueStorage
   recognizer: Recognizer
+  playHaptic(kind: HapticKind): void
   contacts: Contacts
   linkOpener: LinkOpener
   launchLinks: LaunchLinks

@@ -12,7 +12,6 @@ export interface ScreenNavigator {
 /** Services that have one implementation for all entry points. Only tests replace them. */
 export interface SystemServices {
   navigator: ScreenNavigator
-  playHaptic(kind: 'light' | 'error'): void
   createUuid(): string
   getDeviceLanguage(): Language
   /** An ISO 3166-1 alpha-2 code, or null when the device reports none. */
