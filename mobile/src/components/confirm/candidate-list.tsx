@@ -1,8 +1,8 @@
 import { findDefaultTarget, formatTarget } from '@sayso/core/confirmation'
-import type { Candidate, Person } from '@sayso/core/contacts'
+import type { Candidate, Person, Target } from '@sayso/core/contacts'
 import { getPrimaryTargetKind } from '@sayso/core/handoff'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import { Fragment, type ReactNode } from 'react'
+import { Fragment, memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable } from 'react-native'
 import { Card, CardDivider } from '@/components/ui/card'
@@ -17,17 +17,8 @@ interface CandidateListProps {
 }
 
 export function CandidateList({ candidates, onChoose }: CandidateListProps): ReactNode {
-  const { t } = useTranslation()
   const details = useCommandDetails()
   const context = useConfirmationContext()
-
-  function listCaptions({ person, relation }: Candidate): string[] {
-    const target = findDefaultTarget(person, details, context)
-    const targetCaption = target
-      ? `${getTargetLabel(target, t)} · ${preventLineBreaks(formatTarget(target, context.region))}`
-      : t(`confirm.chooser.noTarget.${getPrimaryTargetKind(details.channel)}`)
-    return relation ? [describeRelation(relation, t), targetCaption] : [targetCaption]
-  }
 
   if (candidates.length === 0) return null
   return (
@@ -35,11 +26,12 @@ export function CandidateList({ candidates, onChoose }: CandidateListProps): Rea
       {candidates.map((candidate, index) => (
         <Fragment key={candidate.person.id}>
           {index > 0 && <CardDivider />}
-          <ChoiceRow
-            name={candidate.person.displayName}
-            isContact
-            captions={listCaptions(candidate)}
-            onPress={() => onChoose(candidate.person)}
+          <CandidateRow
+            {...candidate}
+            target={findDefaultTarget(candidate.person, details, context)}
+            expectedKind={getPrimaryTargetKind(details.channel)}
+            region={context.region}
+            onChoose={onChoose}
           />
         </Fragment>
       ))}
@@ -59,6 +51,30 @@ export function ChoiceRow({
     </Pressable>
   )
 }
+
+interface CandidateRowProps extends Candidate {
+  target: Target | null
+  expectedKind: Target['kind']
+  region: string
+  onChoose(person: Person): void
+}
+
+/** Memoised, because a keystroke in the search field leaves many of the rows unchanged. */
+const CandidateRow = memo(function CandidateRow(props: CandidateRowProps): ReactNode {
+  const { person, relation, target, expectedKind, region, onChoose } = props
+  const { t } = useTranslation()
+  const targetCaption = target
+    ? `${getTargetLabel(target, t)} · ${preventLineBreaks(formatTarget(target, region))}`
+    : t(`confirm.chooser.noTarget.${expectedKind}`)
+  return (
+    <ChoiceRow
+      name={person.displayName}
+      isContact
+      captions={relation ? [describeRelation(relation, t), targetCaption] : [targetCaption]}
+      onPress={() => onChoose(person)}
+    />
+  )
+})
 
 /** Uses no-break spaces, and a word joiner after each hyphen. */
 function preventLineBreaks(text: string): string {

@@ -52,9 +52,7 @@ function ConfirmContent(): ReactNode {
     setChangingRecipient(true)
   }
 
-  function showForm(): void {
-    setChangingRecipient(false)
-  }
+  const showForm = useCallback(() => setChangingRecipient(false), [])
 
   useAndroidBack(isChangingRecipient ? showForm : closeConfirmation)
 

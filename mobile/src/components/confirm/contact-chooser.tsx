@@ -8,7 +8,7 @@ import {
 import type { Person, Target } from '@sayso/core/contacts'
 import { getPrimaryTargetKind } from '@sayso/core/handoff'
 import Search from 'lucide-react-native/icons/search'
-import type { ReactNode } from 'react'
+import { useCallback, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
@@ -35,10 +35,13 @@ export function ContactChooser({ onDone }: { onDone(): void }): ReactNode {
   const query = searchText || (details.recipient ? '' : details.contactQuery)
   const hasSpokenMatches = searchText === '' && candidates.length > 0
 
-  function choosePerson(person: Person): void {
-    editConfirmation((current) => selectPerson(current, person, context))
-    onDone()
-  }
+  const choosePerson = useCallback(
+    (person: Person) => {
+      editConfirmation((current, currentContext) => selectPerson(current, person, currentContext))
+      onDone()
+    },
+    [editConfirmation, onDone]
+  )
 
   function chooseTarget(target: Target): void {
     editConfirmation((current) => selectManualTarget(current, target, context))
