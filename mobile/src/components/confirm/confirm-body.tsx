@@ -53,7 +53,10 @@ function FormScrollView({ children }: { children: ReactNode }): ReactNode {
   }, [])
 
   return (
-    <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow">
       <View ref={contentRef} collapsable={false} className="grow gap-4 px-4 pb-3">
         {children}
       </View>

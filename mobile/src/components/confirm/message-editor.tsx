@@ -33,7 +33,7 @@ export function MessageEditor(): ReactNode {
         onChangeText={(text) => editConfirmation((current) => ({ ...current, messageText: text }))}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        className="max-h-60 min-h-24 border-0 pb-0 web:[outline-style:none] web:[field-sizing:content]"
+        className="max-h-60 min-h-24 border-0 pb-0 web:[field-sizing:content] web:[outline-style:none]"
       />
       <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-3 px-4">
         {textVersions && (
