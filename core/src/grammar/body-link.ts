@@ -1,13 +1,26 @@
+import { isIntroducerStart, isQuoteStart, matchLinker, skipComplementizer } from './introducer.ts'
+import { QUOTATION } from './lexicon/shared.ts'
 import type { Features } from './lexicon/types.ts'
 import { matchChannel, matchObject } from './modifiers.ts'
 import { hasAnyPhrase, type Match } from './phrase-table.ts'
 import { isSentenceStart, type Utterance } from './utterance.ts'
-import { isPossessive, isPredicateStart } from './word-classes.ts'
+import {
+  getGender,
+  isCapitalized,
+  isClauseOpener,
+  isPossessive,
+  isPredicateStart,
+} from './word-classes.ts'
 
 /** The words between a name and the body: "on Viber and tell her that". */
 export interface BodyLink {
   features: Features
   bodyStart: number
+  /**
+   * The first word that may belong to the message. It precedes `bodyStart` when the link's last
+   * words are ambiguous: "(text Anna) that dress is great".
+   */
+  spokenStart: number
   /** True when the wording shows that the name ends where the link starts. */
   isExplicit: boolean
 }
@@ -17,29 +30,44 @@ export function matchBodyLink(
   nameEnd: number,
   headFeatures: Features
 ): BodyLink {
-  const { words } = utterance
+  const { words, lexicon } = utterance
   const modifiers = matchMessageModifiers(utterance, nameEnd, headFeatures)
   const linkerStart = skipCommandFillers(utterance, modifiers.end, modifiers.value)
-  const linker = matchLinker(utterance, linkerStart, modifiers.value)
+  const phrase = matchLinker(utterance, linkerStart, modifiers.value)
+  const linker =
+    phrase && !namesThirdParty(utterance, nameEnd, linkerStart, phrase.end) ? phrase : null
   const { value: features, end } = linker
     ? matchMessageModifiers(utterance, linker.end, { ...modifiers.value, ...linker.value })
     : { value: modifiers.value, end: linkerStart }
 
   if (features.introducer === 'quotation' || isQuoteStart(utterance, end)) {
-    return { features: { ...features, introducer: 'quotation' }, bodyStart: end, isExplicit: true }
-  }
-  const complementizerEnd = skipComplementizer(utterance, end, features)
-  if (complementizerEnd > end) {
     return {
-      features: { ...features, introducer: 'complementizer' },
-      bodyStart: complementizerEnd,
+      features: { ...features, ...QUOTATION },
+      bodyStart: end,
+      spokenStart: end,
       isExplicit: true,
     }
   }
-  const hasOnlyTrailingApp = !linker && end === words.length
-  const isExplicit =
-    (end > nameEnd && !hasOnlyTrailingApp) || isReportedClauseStart(utterance, end, features)
-  return { features, bodyStart: end, isExplicit }
+
+  const bodyStart = skipComplementizer(utterance, end, features)
+  const hasComplementizer = bodyStart > end
+  const isReportedClause = isReportedClauseStart(utterance, end, features)
+  const isBodyStartCertain =
+    isReportedClause ||
+    isClauseOpener(utterance, bodyStart) ||
+    (hasComplementizer && features.verbClass !== undefined) ||
+    (linker !== null && isPredicateStart(utterance, bodyStart + 1))
+  // Without "and", "tell her" can also be an instruction to the recipient.
+  const isLinkerAmbiguous =
+    linker !== null && !hasAnyPhrase(words, linkerStart, [lexicon.linkers, lexicon.verbConnectors])
+  const lastPhraseStart = linker || hasComplementizer ? modifiers.end : nameEnd
+  const hasOnlyTrailingApp = !linker && bodyStart === words.length && !hasComplementizer
+  return {
+    features: hasComplementizer ? { ...features, introducer: 'complementizer' } : features,
+    bodyStart,
+    spokenStart: isBodyStartCertain && !isLinkerAmbiguous ? bodyStart : lastPhraseStart,
+    isExplicit: (bodyStart > nameEnd && !hasOnlyTrailingApp) || isReportedClause,
+  }
 }
 
 /** Consumes the apps, labels and objects at `start`, and adds them to `initialFeatures`. */
@@ -54,7 +82,7 @@ export function matchMessageModifiers(
   while (!features.introducer && !isQuoteStart(utterance, end)) {
     const index = lexicon.fillers.skip(words, end)
     const modifier =
-      matchChannel(utterance, index, features) ??
+      matchChannelAfterName(utterance, index, features) ??
       matchLabelAfterName(utterance, index, features) ??
       matchObjectAfterName(utterance, index, features)
     if (!modifier) break
@@ -62,6 +90,24 @@ export function matchMessageModifiers(
     end = modifier.end
   }
   return { value: features, end }
+}
+
+/** Matches a channel, unless it starts the body: "(text Anna) in signal range now". */
+function matchChannelAfterName(
+  utterance: Utterance,
+  start: number,
+  features: Features
+): Match<Features> | null {
+  const { words, lexicon } = utterance
+  const channel = matchChannel(utterance, start, features)
+  if (!channel || !lexicon.ambiguousChannels.has(words, start)) return channel
+  const isChannel =
+    lexicon.fillers.skip(words, channel.end) === words.length ||
+    isCapitalized(utterance, channel.end - 1) ||
+    isClauseOpener(utterance, channel.end) ||
+    isIntroducerStart(utterance, channel.end, features) ||
+    lexicon.objects.has(words, channel.end)
+  return isChannel ? channel : null
 }
 
 /** Matches a number label, unless it starts the body: "(text Anna) at work until six". */
@@ -111,49 +157,20 @@ function skipCommandFillers(utterance: Utterance, start: number, features: Featu
   return isAddressedToApp ? end : start
 }
 
-function matchLinker(
+/** True when the imperative [`start`, `end`) is about someone else: "(text Dad) tell her". */
+function namesThirdParty(
   utterance: Utterance,
+  nameEnd: number,
   start: number,
-  features: Features
-): Match<Features> | null {
+  end: number
+): boolean {
   const { words, lexicon } = utterance
-  if (isQuoteStart(utterance, start)) return null
-  const linker = lexicon.linkers.match(words, start)
-  if (linker || features.verbClass) return linker
-
-  const sendLinker = lexicon.sendLinkers.match(words, start)
-  if (sendLinker) return sendLinker.value && { value: sendLinker.value, end: sendLinker.end }
-
-  const clauseLinker = lexicon.clauseLinkers.match(words, start)
-  if (!clauseLinker) return null
-  const clauseOpeners =
-    clauseLinker.value.verbClass === 'ask'
-      ? [lexicon.clauseMarkers, lexicon.auxiliaries, lexicon.recipientPrepositions]
-      : [lexicon.subjects]
-  const precedesClause =
-    isQuoteStart(utterance, clauseLinker.end) ||
-    hasAnyPhrase(words, clauseLinker.end, clauseOpeners)
-  return precedesClause ? clauseLinker : null
-}
-
-function skipComplementizer(
-  { words, lexicon }: Utterance,
-  start: number,
-  features: Features
-): number {
-  // After "запитай", "що" always means "what".
-  if (features.verbClass === 'ask' && lexicon.clauseMarkers.has(words, start)) return start
-  const phrase = lexicon.complementizers.match(words, start)
-  if (phrase?.value === 'complementizer') return phrase.end
-  return phrase?.value === 'interrogative' && features.verbClass ? start + 1 : start
-}
-
-function isIntroducerStart(utterance: Utterance, index: number, features: Features): boolean {
-  return (
-    isQuoteStart(utterance, index) ||
-    matchLinker(utterance, index, features) !== null ||
-    skipComplementizer(utterance, index, features) > index
-  )
+  if (!lexicon.verbs.has(words, start) || !lexicon.recipientPronouns.has(words, end - 1))
+    return false
+  const nameGender = lexicon.objects.has(words, nameEnd - 1)
+    ? null
+    : getGender(utterance, nameEnd - 1)
+  return nameGender !== null && nameGender !== getGender(utterance, end - 1)
 }
 
 function isReportedClauseStart(
@@ -162,8 +179,4 @@ function isReportedClauseStart(
   features: Features
 ): boolean {
   return features.verbClass !== undefined && lexicon.clauseMarkers.has(words, index)
-}
-
-function isQuoteStart({ words }: Utterance, index: number): boolean {
-  return /:(?![()-])|["“„«]$| '$/.test(words[index]?.separator ?? '')
 }

@@ -8,10 +8,10 @@ import {
   findNameAfterRole,
   findShortestNameEnd,
   MAX_NAME_WORDS,
-  type NameSpan,
 } from './recipient.ts'
 import type { CommandParse } from './types.ts'
-import { hasPauseBefore, listIndexes, type Utterance } from './utterance.ts'
+import { hasPauseBefore, listIndexes, type Span, type Utterance } from './utterance.ts'
+import { isNameAfterStop } from './word-classes.ts'
 
 /** Returns the interpretations of a call whose name starts at `head.end`, best first. */
 export function listCallParses(utterance: Utterance, head: CommandHead): CommandParse[] {
@@ -23,7 +23,7 @@ export function listCallParses(utterance: Utterance, head: CommandHead): Command
   )
   const findSuffixEnd = (end: number): number => matchCallSuffix(utterance, end, features).end
   const bestEnd = nameEnds.find((end) => isCallEnd(utterance, findSuffixEnd(end)))
-  if (bestEnd === undefined) return []
+  if (bestEnd === undefined || lexicon.inanimateObjects.skip(words, start) >= bestEnd) return []
   // "Phone battery is low" is a statement.
   if (lexicon.copulas.has(words, bestEnd) && !lexicon.sentenceOpeners.has(words, bestEnd)) return []
 
@@ -52,7 +52,7 @@ export function listCallParses(utterance: Utterance, head: CommandHead): Command
 export function buildCallParse(
   utterance: Utterance,
   head: CommandHead,
-  name: NameSpan,
+  name: Span,
   suffixStart = name.end
 ): CommandParse {
   const { words, language } = utterance
@@ -100,7 +100,8 @@ export function matchCallSuffix(
 /** True at the end of the transcript and at a remark: "(call Mom) and ask about dinner". */
 function isCallEnd(utterance: Utterance, index: number): boolean {
   const { words, lexicon } = utterance
-  if (index === words.length || hasPauseBefore(utterance, index)) return true
+  if (index === words.length) return true
+  if (hasPauseBefore(utterance, index)) return !isNameAfterStop(utterance, index)
   if (lexicon.nameConnectors.has(words, index) || lexicon.nameConnectors.has(words, index - 1))
     return false
   return lexicon.nonRecipients.has(words, index) || lexicon.determiners.has(words, index)

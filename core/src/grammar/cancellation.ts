@@ -1,6 +1,6 @@
 import type { CommandHead } from './command-head.ts'
 import { findIndexInRange, listIndexes, type Utterance } from './utterance.ts'
-import { isNameLike } from './word-classes.ts'
+import { isCertainPerson, isNameLike } from './word-classes.ts'
 
 const MAX_CANCELLATION_WORDS = 8
 
@@ -22,10 +22,9 @@ function isMessageCancelled({ words, lexicon }: Utterance, nameStart: number): b
 
 function isCallCancelled(utterance: Utterance, nameStart: number): boolean {
   const { words, lexicon } = utterance
-  // "To" or "and" starts the purpose of the call: "to cancel", "and say that I don't know".
   const purposeStart =
     findIndexInRange(nameStart, words.length, (index) =>
-      lexicon.verbConnectors.has(words, index)
+      lexicon.purposeOpeners.has(words, index)
     ) ?? words.length
 
   return listIndexes(nameStart + 1, words.length).some((index) => {
@@ -33,6 +32,12 @@ function isCallCancelled(utterance: Utterance, nameStart: number): boolean {
     if (!cancellation) return index === words.length - 1 && lexicon.negations.has(words, index)
     if (cancellation.value === 'withdrawal') return index !== purposeStart + 1
     if (cancellation.value === 'ambiguous' && isNameLike(utterance, cancellation.end)) return false
+    // Another person is excluded in "подзвони татові, а не мамі".
+    const isContrast =
+      lexicon.contrastConnectors.has(words, index - 1) &&
+      isCertainPerson(utterance, cancellation.end) &&
+      words[cancellation.end]?.key !== words[nameStart]?.key
+    if (isContrast) return false
     return (
       index < purposeStart ||
       cancellation.end === words.length ||

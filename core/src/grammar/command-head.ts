@@ -2,6 +2,7 @@ import type { Features, Verb } from './lexicon/types.ts'
 import { matchChannel, matchObject } from './modifiers.ts'
 import type { Match } from './phrase-table.ts'
 import type { Utterance } from './utterance.ts'
+import { isPersonWord, skipPersonWords } from './word-classes.ts'
 
 /** Everything before the recipient's name: "could you send a text on Viber to my". */
 export interface CommandHead {
@@ -93,7 +94,19 @@ function extendHead(utterance: Utterance, head: CommandHead): CommandHead | null
       end: object.end,
     }
 
-  return matchSecondVerb(utterance, head)
+  return skipNegatedName(utterance, head) ?? matchSecondVerb(utterance, head)
+}
+
+/** Skips "not Mom but" in "call not Mom but Dad". */
+function skipNegatedName(utterance: Utterance, head: CommandHead): CommandHead | null {
+  const { words, lexicon } = utterance
+  const negation = lexicon.negations.match(words, head.end)
+  if (!negation || !isPersonWord(utterance, negation.end)) return null
+  const connector = lexicon.contrastConnectors.match(
+    words,
+    skipPersonWords(utterance, negation.end)
+  )
+  return connector && { ...head, end: connector.end }
 }
 
 /** A label with no name after it is the name itself, as in "подзвони на роботу". */
@@ -111,6 +124,13 @@ function matchSecondVerb(utterance: Utterance, head: CommandHead): CommandHead |
   const markerEnd = lexicon.correctionMarkers.skip(words, head.end)
   const isRepeated = words[head.end]?.key === words[head.end - 1]?.key
   if (markerEnd > head.end || isRepeated) return matchVerb(utterance, markerEnd, {})
+
+  const participle =
+    head.features.action === 'message' && lexicon.participles.match(words, head.end)
+  if (participle) {
+    const { value: verb, end } = participle
+    return { verb, features: { ...head.features, ...verb.features }, hasObject: false, end }
+  }
 
   const connector = lexicon.verbConnectors.match(words, head.end)
   const second = connector && matchVerb(utterance, connector.end, {})

@@ -1,50 +1,75 @@
 import { applyBodyCorrections } from './body-corrections.ts'
+import {
+  hasCommandQuestionMark,
+  removeEnclosingQuotes,
+  removeFalseStops,
+} from './body-punctuation.ts'
 import type { Features } from './lexicon/types.ts'
 import type { MessageBody } from './types.ts'
-import { joinWords, type Utterance } from './utterance.ts'
+import { isPhrasedAsQuestion, joinWords, type Span, type Utterance } from './utterance.ts'
 
-const CLOSING_QUOTES: Record<string, string> = { '"': '"', "'": "'", '“': '”', '„': '“', '«': '»' }
-
-/** Returns the body made of the words [`start`, `end`), or null when there are none. */
+/**
+ * Returns the body made of the words of `span`, or null when it is empty. `spokenSpan` adds the
+ * adjacent words that may belong to the message.
+ */
 export function buildMessageBody(
   utterance: Utterance,
-  start: number,
-  end: number,
-  features: Features
+  features: Features,
+  span: Span,
+  spokenSpan = span
 ): MessageBody | null {
-  const { text } = utterance
-  const words = utterance.words.slice(start, end)
-  const [firstWord] = words
-  const lastWord = words.at(-1)
-  if (!firstWord || !lastWord) return null
+  const { verbClass = 'send', introducer = 'none', impliedText } = features
+  const words = utterance.words.slice(span.start, span.end)
+  if (words.length === 0) {
+    const text = impliedText ?? findPunctuationBody(utterance)
+    return text
+      ? { exactText: text, correctedText: text, spokenText: text, verbClass, introducer }
+      : null
+  }
 
-  const prefix = getAttachedPrefix(firstWord.separator)
-  const suffix =
-    utterance.words[end]?.separator.replace(/[ ,;:—–-]/g, '') ?? text.slice(lastWord.end)
-  const correctedWords = applyBodyCorrections({ ...utterance, words })
+  const dropsQuestionMark = hasCommandQuestionMark(utterance, span, features)
+  const formatText = (textSpan: Span, content = sliceText(utterance, textSpan)): string => {
+    const text = removeEnclosingQuotes(
+      getPrefix(utterance, textSpan.start) + content + getSuffix(utterance, textSpan.end)
+    )
+    const message = dropsQuestionMark ? text.replace(/ ?\?$/, '') : text
+    return impliedText ? `${impliedText} ${message}` : message
+  }
+  const correctedWords = applyBodyCorrections({
+    ...utterance,
+    words: removeFalseStops({ ...utterance, words }),
+  })
   return {
-    exactText: removeEnclosingQuotes(prefix + text.slice(firstWord.start, lastWord.end) + suffix),
-    correctedText: removeEnclosingQuotes(prefix + joinWords(correctedWords) + suffix),
-    verbClass: features.verbClass ?? 'send',
-    introducer: features.introducer ?? 'none',
+    exactText: formatText(span),
+    correctedText: formatText(span, joinWords(correctedWords)),
+    spokenText: formatText(spokenSpan),
+    verbClass,
+    introducer,
   }
 }
 
-/** Returns the punctuation that belongs to the next word, as in "-5", "#1" or an opening quote. */
-function getAttachedPrefix(separator: string): string {
-  const spaceIndex = separator.lastIndexOf(' ')
+/** Finds "???" in "Text Anna ???". A space separates it from the command's own punctuation. */
+function findPunctuationBody(utterance: Utterance): string | undefined {
+  const { text, words } = utterance
+  const marks = /\s(.+)/s.exec(text.slice(words.at(-1)?.end))?.[1] ?? ''
+  const endsCommand = marks === '?' && isPhrasedAsQuestion(utterance)
+  return endsCommand || /^[.,:;]?$|^["'“”«»\s]+$|\p{L}/u.test(marks) ? undefined : marks
+}
+
+function sliceText({ text, words }: Utterance, { start, end }: Span): string {
+  return text.slice(words[start]?.start, words[end - 1]?.end)
+}
+
+/** Returns the punctuation that belongs to `words[index]`: "-5", "#1", a quote or a list marker. */
+function getPrefix({ words }: Utterance, index: number): string {
+  const separator = words[index]?.separator ?? ''
+  const spaceIndex = separator.lastIndexOf(separator.includes('\n') ? '\n' : ' ')
   return spaceIndex >= 0
     ? separator.slice(spaceIndex + 1).replace(/^[,:;]/, '')
     : separator.replace(/^[,.:;!?…—–]+/, '')
 }
 
-/** Removes the quotes around the whole of `text`. Recognisers often omit the closing one. */
-function removeEnclosingQuotes(text: string): string {
-  const closingQuote = CLOSING_QUOTES[text.charAt(0)]
-  if (!closingQuote) return text
-  const content = text.slice(1)
-  const closingIndex = content.replace(/'(?=\p{L})/gu, ' ').indexOf(closingQuote)
-  if (closingIndex < 0) return content
-  const isEnclosed = closingIndex > 0 && /^[.!?]?$/.test(content.slice(closingIndex + 1))
-  return isEnclosed ? content.slice(0, closingIndex) : text
+/** Returns the punctuation that closes the text before `words[end]`. */
+function getSuffix({ text, words }: Utterance, end: number): string {
+  return words[end]?.separator.replace(/[\s,;:—–-]/g, '') ?? text.slice(words[end - 1]?.end)
 }

@@ -4,10 +4,10 @@ import { CONFIDENCE } from './confidence.ts'
 import type { Features } from './lexicon/types.ts'
 import { buildMessageBody } from './message-body.ts'
 import { findNameEnd, listOtherNameEnds } from './name-boundary.ts'
-import { describeRecipient, findNameAfterRole, type NameSpan } from './recipient.ts'
+import { describeRecipient, findNameAfterRole } from './recipient.ts'
 import { findTrailingChannel } from './trailing-channel.ts'
 import type { CommandParse, MessageBody } from './types.ts'
-import type { Utterance } from './utterance.ts'
+import type { Span, Utterance } from './utterance.ts'
 
 /** Returns the interpretations of a message whose name starts at `head.end`, best first. */
 export function listMessageParses(utterance: Utterance, head: CommandHead): CommandParse[] {
@@ -30,17 +30,19 @@ export function listMessageParses(utterance: Utterance, head: CommandHead): Comm
 export function buildMessageParse(
   utterance: Utterance,
   head: CommandHead,
-  name: NameSpan,
+  name: Span,
   linkStart = name.end
 ): CommandParse {
   const link = matchBodyLink(utterance, linkStart, head.features)
   const trailingChannel = findTrailingChannel(utterance, link)
   const features = { ...link.features, ...trailingChannel?.features }
+  const wordCount = utterance.words.length
+  const bodyEnd = trailingChannel?.start ?? wordCount
   const body = buildMessageBody(
     utterance,
-    link.bodyStart,
-    trailingChannel?.start ?? utterance.words.length,
-    features
+    features,
+    { start: link.bodyStart, end: bodyEnd },
+    { start: link.spokenStart, end: trailingChannel?.isCertain ? bodyEnd : wordCount }
   )
   const isNameEndMarked = link.isExplicit || linkStart > name.end
   return {
@@ -52,7 +54,7 @@ export function buildMessageParse(
 
 export function assembleMessageParse(
   utterance: Utterance,
-  name: NameSpan,
+  name: Span,
   features: Features,
   body: MessageBody | null
 ): CommandParse {

@@ -1,11 +1,14 @@
 import { matchBodyLink } from './body-link.ts'
 import type { CommandHead } from './command-head.ts'
+import { matchObject } from './modifiers.ts'
 import { hasAnyPhrase } from './phrase-table.ts'
 import { findShortestNameEnd, MAX_NAME_WORDS } from './recipient.ts'
 import { findIndexInRange, hasPauseBefore, listIndexes, type Utterance } from './utterance.ts'
 import {
   isCapitalized,
+  isClauseOpener,
   isFunctionWord,
+  isNameAfterStop,
   isNameLike,
   isPersonWord,
   isPossessive,
@@ -64,8 +67,13 @@ function findLongestNameEnd(utterance: Utterance, head: CommandHead, shortestEnd
   const { words, lexicon } = utterance
   const limit = Math.min(head.end + MAX_NAME_WORDS - 1, words.length)
   const innerWords = [lexicon.nameConnectors, lexicon.verbConnectors, lexicon.determiners]
+  const isLastNameWord = (index: number): boolean =>
+    isNameAfterStop(utterance, index) &&
+    index + 1 < words.length &&
+    isClauseStart(utterance, head, index + 1)
   const isBoundary = (index: number): boolean =>
-    hasPauseBefore(utterance, index) ||
+    (hasPauseBefore(utterance, index) && !isLastNameWord(index)) ||
+    (isPossessive(utterance, index - 1) && matchObject(utterance, index, head.features) !== null) ||
     words[index]?.kind === 'symbol' ||
     (isFunctionWord(utterance, index) && !hasAnyPhrase(words, index, innerWords)) ||
     matchBodyLink(utterance, index, head.features).isExplicit
@@ -99,7 +107,15 @@ function isWholeName(utterance: Utterance, head: CommandHead, start: number, end
 function continuesName(utterance: Utterance, head: CommandHead, index: number): boolean {
   const { words, lexicon } = utterance
   if (completesName(utterance, index)) return true
+  if (hasPauseBefore(utterance, index)) return isSurname(utterance, index)
   const previousRole = lexicon.roles.match(words, index - 1)?.value
+  // "My soccer coach" is one name.
+  const isQualifiedRole =
+    !previousRole &&
+    lexicon.determiners.has(words, index - 2) &&
+    lexicon.roles.match(words, index)?.value === 'title'
+  if (isQualifiedRole && !isCapitalized(utterance, index))
+    return !isPredicateStart(utterance, index + 1)
   if (
     (previousRole && previousRole !== 'title') ||
     !isNameLike(utterance, index) ||
@@ -133,17 +149,10 @@ function completesName(utterance: Utterance, index: number): boolean {
 function isClauseStart(utterance: Utterance, head: CommandHead, index: number): boolean {
   const { words, lexicon } = utterance
   const link = matchBodyLink(utterance, index, head.features)
-  if (link.isExplicit || link.bodyStart === words.length || hasPauseBefore(utterance, index))
-    return true
-  const isQuestion =
-    lexicon.auxiliaries.has(words, index) &&
-    (head.features.verbClass === 'ask' || lexicon.subjects.has(words, index + 1))
   return (
-    isQuestion ||
-    hasAnyPhrase(words, index, [
-      lexicon.sentenceOpeners,
-      lexicon.determiners,
-      lexicon.questionWords,
-    ])
+    link.isExplicit ||
+    link.bodyStart === words.length ||
+    isClauseOpener(utterance, index) ||
+    (head.features.verbClass === 'ask' && lexicon.auxiliaries.has(words, index))
   )
 }

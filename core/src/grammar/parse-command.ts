@@ -3,7 +3,7 @@ import { parseBodyFirstCommand, parseTrailingCommand } from './body-first-comman
 import { matchBodyLink } from './body-link.ts'
 import { buildCallParse, listCallParses } from './call-command.ts'
 import { isCancelled } from './cancellation.ts'
-import { applyCommandCorrection } from './command-corrections.ts'
+import { applyCommandCorrection, removeNegatedCommand } from './command-corrections.ts'
 import { matchCommandHead, type CommandHead } from './command-head.ts'
 import { CONFIDENCE } from './confidence.ts'
 import { buildMessageParse, listMessageParses } from './message-command.ts'
@@ -17,6 +17,7 @@ import {
 import { normalizeTranscript } from './tokenizer.ts'
 import type { CommandParse } from './types.ts'
 import { createUtterance, type Utterance } from './utterance.ts'
+import { listVagueParses } from './vague-command.ts'
 import { isPersonWord } from './word-classes.ts'
 
 /** Each correction parses the command again, so a limit keeps the time linear. */
@@ -34,7 +35,7 @@ export function parseCommand(transcript: string, language: Language): CommandPar
 export function listCommandParses(transcript: string, language: Language): CommandParse[] {
   const text = normalizeTranscript(transcript)
   for (const candidate of new Set([language, ...LANGUAGES])) {
-    const utterance = moveLeadingRecipient(createUtterance(text, candidate))
+    const utterance = moveLeadingRecipient(removeNegatedCommand(createUtterance(text, candidate)))
     const head = matchCommandHead(utterance, 0)
     // An app's name is the same in every language, so it is no evidence of another one.
     if (head && (candidate === language || !head.verb.isUsuallyNoun))
@@ -59,13 +60,15 @@ function parseUtterance(utterance: Utterance, correctionCount: number): CommandP
   if (fixedNameEnd === null && !canStartName(utterance, head))
     return parseWithoutName(utterance, head)
 
-  if ((head.verb.needsObject || head.verb.particle) && !head.hasObject) {
-    const complement = findVerbComplement(utterance, head)
+  if (!head.hasObject) {
+    const isSplitVerb = head.verb.needsObject ?? head.verb.particle !== undefined
+    const complement = isSplitVerb && findVerbComplement(utterance, head)
     if (complement) {
       const features = { ...head.features, ...complement.value }
       return [buildParse(utterance, { ...head, features }, complement.start, complement.end)]
     }
-    if (!hasDictatedBody(utterance, head, fixedNameEnd)) return []
+    if (head.verb.isVague) return listVagueParses(utterance, head)
+    if (isSplitVerb && !hasDictatedBody(utterance, head, fixedNameEnd)) return []
   }
   if (fixedNameEnd !== null) return [buildParse(utterance, head, fixedNameEnd)]
   return head.features.action === 'message'

@@ -1,19 +1,13 @@
 import type { CommandHead } from './command-head.ts'
 import type { Features } from './lexicon/types.ts'
 import { matchChannel, matchObject } from './modifiers.ts'
-import type { Match } from './phrase-table.ts'
+import { hasAnyPhrase, type Match } from './phrase-table.ts'
 import { matchSpokenTarget } from './spoken-target.ts'
 import type { CommandParse } from './types.ts'
-import { hasPauseBefore, joinWords, listIndexes, type Utterance } from './utterance.ts'
+import { hasPauseBefore, joinWords, listIndexes, type Span, type Utterance } from './utterance.ts'
 import { isCapitalized, isPersonWord, isPossessive } from './word-classes.ts'
 
 export const MAX_NAME_WORDS = 6
-
-/** The words [`start`, `end`) that name the recipient. Empty when nobody was named. */
-export interface NameSpan {
-  start: number
-  end: number
-}
 
 /** Reorders "мамі подзвони" as "подзвони мамі". Returns any other utterance unchanged. */
 export function moveLeadingRecipient(utterance: Utterance): Utterance {
@@ -46,7 +40,7 @@ export function canStartName(utterance: Utterance, head: CommandHead): boolean {
     return false
   return head.features.action === 'message'
     ? canStartMessageRecipient(utterance, start)
-    : canStartCallRecipient(utterance, start)
+    : words.slice(start).some((word) => word.kind !== 'symbol')
 }
 
 /** Returns the end of a recipient whose length is certain: a number, an address or a pronoun. */
@@ -96,7 +90,7 @@ export function findVerbComplement(
 }
 
 /** Returns "Mike" for "my brother Mike", who may be saved without the role. */
-export function findNameAfterRole(utterance: Utterance, name: NameSpan): NameSpan | null {
+export function findNameAfterRole(utterance: Utterance, name: Span): Span | null {
   const { words, lexicon } = utterance
   const role = lexicon.roles.match(words, name.start)
   const isApposition =
@@ -109,16 +103,22 @@ export function findNameAfterRole(utterance: Utterance, name: NameSpan): NameSpa
 
 export function describeRecipient(
   utterance: Utterance,
-  name: NameSpan
+  name: Span
 ): Pick<CommandParse, 'contactQuery' | 'spokenTarget'> {
   const { words, lexicon } = utterance
-  const nameWords = words.slice(name.start, name.end)
+  const nameWords = words
+    .slice(name.start, name.end)
+    .map((word, offset) =>
+      word.separator === '. ' && hasPauseBefore(utterance, name.start + offset)
+        ? { ...word, separator: ' ' }
+        : word
+    )
   if (nameWords.length === 1 && lexicon.recipientPronouns.has(nameWords, 0))
     return { contactQuery: '', spokenTarget: null }
   const text = balanceBrackets(joinWords(nameWords))
   // The possessive is not part of the name in "Dad's work number", but it is in "Luigi's".
   const isPossessor =
-    lexicon.bareLabels.has(words, name.end) || lexicon.objects.has(words, name.end)
+    lexicon.bareLabels.has(words, name.end) || matchObject(utterance, name.end, {}) !== null
   const target = matchSpokenTarget({ ...utterance, words: nameWords }, 0, false)
   return {
     contactQuery: isPossessor ? text.replace(/'s$/i, '') : text,
@@ -128,7 +128,8 @@ export function describeRecipient(
 
 function canStartMessageRecipient(utterance: Utterance, start: number): boolean {
   const { words, lexicon } = utterance
-  if (words[start]?.kind === 'symbol' || lexicon.inanimateObjects.has(words, start)) return false
+  if (words[start]?.kind === 'symbol') return false
+  if (hasAnyPhrase(words, start, [lexicon.inanimateObjects, lexicon.linkers])) return false
   if (lexicon.recipientPattern.test(words[start]?.key ?? '') || isCapitalized(utterance, start))
     return true
   // Recognisers often mishear a case ending, so the words around the name can vouch for it.
@@ -136,11 +137,6 @@ function canStartMessageRecipient(utterance: Utterance, start: number): boolean 
     lexicon.recipientPrepositions.has(words, start - 1) ||
     lexicon.complementizers.has(words, start + 1)
   return lexicon.dativePattern !== null && (isMarked || lexicon.roles.has(words, start))
-}
-
-function canStartCallRecipient({ words, lexicon }: Utterance, start: number): boolean {
-  const hasOnlySymbols = words.slice(start).every((word) => word.kind === 'symbol')
-  return !hasOnlySymbols && lexicon.inanimateObjects.skip(words, start) < words.length
 }
 
 /** True for "IT" in "call IT support", unless the rest of the name is in capitals too. */

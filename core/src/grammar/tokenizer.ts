@@ -3,27 +3,28 @@ export interface Token {
   text: string
   /** `text` in lower case, for lookups. */
   key: string
-  /** `number` starts with a digit or "+". `symbol` covers emoji, currency signs and the rest. */
+  /** `number` starts with a digit or "+". `symbol` covers emoji, emoticons, currency signs and the rest. */
   kind: 'word' | 'number' | 'punctuation' | 'symbol'
   start: number
   end: number
 }
 
-// An alphanumeric run with its inner connectors (' - _ @ & . and, between digits, , : /).
+// An alphanumeric run with its inner connectors (' - _ @ & . and, between digits, , : /), an
+// emoticon between spaces, or any other character.
 const TOKEN_PATTERN =
-  /(?:\+(?=\d))?[\p{L}\p{N}](?:[\p{L}\p{N}\p{M}]|['_@&.-](?=[\p{L}\p{N}])|(?<=\d)[,:/](?=\d))*|\S/gu
+  /(?:\+(?=\d))?[\p{L}\p{N}](?:[\p{L}\p{N}\p{M}]|['_@&.-](?=[\p{L}\p{N}])|(?<=\d)[,:/](?=\d))*|(?<!\S)[:;]'?-?(?:[()]+|[DPp*/])(?!\S)|\S/gu
 
 // NFC takes quadratic time on a run of combining marks. Unicode's stream-safe limit is 30.
 const EXCESS_MARKS_PATTERN = /(\p{M}{30})\p{M}+/gu
 
 /**
- * Returns `transcript` in NFC with straight apostrophes and single spaces. Control characters,
- * invisible formatting marks and lone surrogates are removed. Idempotent.
+ * Returns `transcript` in NFC with straight apostrophes and single spaces. Line breaks are kept;
+ * other control characters, invisible formatting marks and lone surrogates are removed. Idempotent.
  */
 export function normalizeTranscript(transcript: string): string {
   return transcript
     .replace(/[\p{Cs}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/gu, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/[\s\p{Cc}]+/gu, (whitespace) => whitespace.replace(/[^\n]/g, '') || ' ')
     .replace(EXCESS_MARKS_PATTERN, '$1')
     .normalize('NFC')
     .replace(/[‘’ʼ`´]/g, "'")
@@ -47,5 +48,5 @@ export function tokenize(text: string): Token[] {
 function classifyToken(text: string): Token['kind'] {
   if (/^\p{L}/u.test(text)) return 'word'
   if (/^\+?\p{N}/u.test(text)) return 'number'
-  return /^\p{P}/u.test(text) ? 'punctuation' : 'symbol'
+  return /^\p{P}$/u.test(text) ? 'punctuation' : 'symbol'
 }

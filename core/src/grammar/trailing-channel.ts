@@ -23,7 +23,7 @@ const CONTEXT_WORD_COUNT = 7
 export function findTrailingChannel(
   utterance: Utterance,
   link: BodyLink
-): { start: number; features: Features } | null {
+): { start: number; features: Features; isCertain: boolean } | null {
   const { words, lexicon, text } = utterance
   const endsInsideQuotes = /["”»][.!?]?$/.test(text.slice(-2))
   if (link.features.messenger || endsInsideQuotes) return null
@@ -44,7 +44,9 @@ export function findTrailingChannel(
         ? lexicon.ambiguousChannels.has(words, start)
         : isInstructionForRecipient(utterance, link, start)
     const belongsToBody = isPartOfSentence || isAboutApp(utterance, link.bodyStart, start)
-    return belongsToBody ? null : { start, features: channel.value }
+    if (belongsToBody) return null
+    const isCertain = instructionStart === null && hasPauseBefore(utterance, start)
+    return { start, features: channel.value, isCertain }
   }
   return null
 }

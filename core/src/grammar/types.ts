@@ -16,8 +16,8 @@ export interface CommandParse {
   /** Set when `contactQuery` is a dictated number ("+" and digits) or e-mail address. */
   spokenTarget: { kind: 'phone' | 'email'; value: string } | null
   /**
-   * True when spoken words were left unused, as in "Call Mom tomorrow", or "my brother Mike" read
-   * as "Mike". Such a command must not run automatically.
+   * True when spoken words were left unused, as in "Call Mom tomorrow", or read loosely: "my brother
+   * Mike" as "Mike", "contact" as "call". Such a command must not run automatically.
    */
   hasIgnoredWords: boolean
   /** The language of the command's wording, which can differ from the requested one. */
@@ -29,11 +29,17 @@ export interface CommandParse {
 export interface MessageBody {
   /**
    * The message exactly as spoken. An introducing "that", "saying" or "що" is excluded; "if", "to",
-   * "чи" and "щоб" are included, because they mark a question or a request.
+   * "чи" and "щоб" are included, because they mark a question or a request. A verb that is itself
+   * the message supplies the first word: "thank Anna for lunch" gives "thanks for lunch".
    */
   exactText: string
   /** `exactText` with self-corrections applied: "at six, no, seven" becomes "at seven". */
   correctedText: string
+  /**
+   * `exactText` with the adjacent words that were read as part of the command but may belong to the
+   * message: "(text Anna) I bought it on Telegram". It lets the user undo a wrong guess.
+   */
+  spokenText: string
   /** The class of the command verb. `send` covers text, message, e-mail and write. */
   verbClass: 'tell' | 'ask' | 'remind' | 'send'
   /**

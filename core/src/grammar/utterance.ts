@@ -20,6 +20,12 @@ export interface Utterance {
   lexicon: Lexicon
 }
 
+/** The words [`start`, `end`) of an utterance. */
+export interface Span {
+  start: number
+  end: number
+}
+
 export function createUtterance(text: string, language: Language): Utterance {
   const lexicon = LEXICONS[language]
   const words = removeHesitations(splitWords(text), lexicon)
@@ -34,14 +40,20 @@ export function joinWords(words: Word[]): string {
 
 export function hasPauseBefore({ words, lexicon }: Utterance, index: number): boolean {
   const separator = words[index]?.separator ?? ''
-  if (separator.trim() !== '.') return /[,.:;!?…—–"“-]| '/.test(separator)
+  if (separator.trim() !== '.') return /[\n,.:;!?…—–"“-]| '/.test(separator)
   const followsAbbreviation =
     words[index - 1]?.key.length === 1 || lexicon.namePrefixes.has(words, index - 1)
   return !followsAbbreviation
 }
 
 export function isSentenceStart({ words }: Utterance, index: number): boolean {
-  return /[.!?…]/.test(words[index]?.separator ?? '')
+  return /[\n.!?…]/.test(words[index]?.separator ?? '')
+}
+
+/** True for "hey, could you text Anna", which a recogniser ends with a question mark. */
+export function isPhrasedAsQuestion({ words, lexicon }: Utterance): boolean {
+  const preambleEnd = lexicon.preambles.skip(words, 0)
+  return listIndexes(0, preambleEnd).some((index) => lexicon.questionPreambles.has(words, index))
 }
 
 /** Returns the first index in [`start`, `end`) that satisfies `predicate`. */

@@ -1,5 +1,5 @@
 import { hasAnyPhrase } from './phrase-table.ts'
-import type { Utterance } from './utterance.ts'
+import { hasPauseBefore, type Utterance } from './utterance.ts'
 
 /** Ordinary text has up to this many capitalized words and no other: "Text Anna Lee". */
 const MAX_CAPITALIZED_WORDS = 3
@@ -63,6 +63,59 @@ export function isPersonWord(utterance: Utterance, index: number): boolean {
     lexicon.roles.has(words, index) ||
     lexicon.ambiguousNames.has(words, index) ||
     isNameLike(utterance, index)
+  )
+}
+
+/** Returns the index after the run of person words at `start`. */
+export function skipPersonWords(utterance: Utterance, start: number): number {
+  let end = start
+  while (isPersonWord(utterance, end)) end++
+  return end
+}
+
+/** True for "Anna" and "mom", but not for "anna", which could be any word missing from the lexicon. */
+export function isCertainPerson(utterance: Utterance, index: number): boolean {
+  const role = utterance.lexicon.roles.match(utterance.words, index)
+  if (role) return role.value !== 'location'
+  return (
+    isCapitalized(utterance, index) &&
+    isPersonWord(utterance, index) &&
+    !isPossessive(utterance, index)
+  )
+}
+
+/** Returns the gender that a recipient's name or a pronoun shows, or null when it shows none. */
+export function getGender(
+  { words, lexicon }: Utterance,
+  index: number
+): 'feminine' | 'masculine' | null {
+  const key = words[index]?.key ?? ''
+  if (lexicon.femininePattern.test(key)) return 'feminine'
+  return lexicon.masculinePattern.test(key) ? 'masculine' : null
+}
+
+/** True when a new clause probably starts at `index`. */
+export function isClauseOpener(utterance: Utterance, index: number): boolean {
+  const { words, lexicon } = utterance
+  return (
+    hasPauseBefore(utterance, index) ||
+    (lexicon.auxiliaries.has(words, index) && lexicon.subjects.has(words, index + 1)) ||
+    hasAnyPhrase(words, index, [
+      lexicon.sentenceOpeners,
+      lexicon.determiners,
+      lexicon.questionWords,
+    ])
+  )
+}
+
+/** True for "Smith" in "John. Smith": a recogniser adds a full stop wherever the speaker pauses. */
+export function isNameAfterStop(utterance: Utterance, index: number): boolean {
+  const { words, lexicon } = utterance
+  return (
+    words[index]?.separator === '. ' &&
+    isNameLike(utterance, index) &&
+    !lexicon.roles.has(words, index) &&
+    lexicon.roles.match(words, index - 1)?.value !== 'standalone'
   )
 }
 

@@ -5,6 +5,7 @@ import { normalizeTranscript, tokenize } from '../../src/grammar/index.ts'
 describe('normalizeTranscript', () => {
   it.each([
     ['collapses whitespace', ' call\t\u00a0 Mom\n', 'call Mom'],
+    ['keeps line breaks', 'milk \r\n\n eggs', 'milk\n\neggs'],
     ['straightens apostrophes', 'I’m Марʼяна', "I'm Мар'яна"],
     ['composes letters', 'Zoe\u0308 Андріи\u0306', 'Zoë Андрій'],
     ['replaces control characters', 'call\0Mom', 'call Mom'],
@@ -34,6 +35,10 @@ describe('tokenize', () => {
   it('classifies tokens', () => {
     const kinds = tokenize('Так, $5').map((token) => token.kind)
     expect(kinds).toEqual(['word', 'punctuation', 'symbol', 'number'])
+  })
+
+  it.each([':)', ';-)', ':D'])('classifies the emoticon %j as one symbol', (text) => {
+    expect(tokenize(text)).toMatchObject([{ text, kind: 'symbol' }])
   })
 
   it('covers every character except whitespace', () => {

@@ -22,7 +22,17 @@ const LINE = '(number|phone|line|phone number)'
 const MOBILE = '(mobile|cell|cellphone|cellular|iphone)'
 const HOME = '(home|house|landline)'
 const WORK = '(work|office|business)'
+const MESSAGE_TYPE = '(reply|reminder|confirmation|invitation|apology|thank you|follow up|followup)'
 const CANCEL = '(cancel [that|it|this]|never mind|nevermind|forget (it|that|about it)|scratch that)'
+
+const LET_KNOW: Verb = { features: TELL, particle: new PhraseTable([['know', {}]]) }
+const GET_ON_THE_PHONE: Verb = {
+  features: CALL,
+  particle: new PhraseTable([
+    ['on the (phone|line|horn)', CALL],
+    [`on (${FACETIME_NAME}|[a] video [call])`, FACETIME],
+  ]),
+}
 
 export const ENGLISH_PHRASES: CommandPhrases = {
   hesitations: new PhraseTable([
@@ -31,9 +41,10 @@ export const ENGLISH_PHRASES: CommandPhrases = {
   ]),
   preambles: createPhraseSet(
     'hey|hi|hello|yo|good (morning|afternoon|evening)|excuse me|sorry|thanks|thank you',
-    'sayso|say so|siri|google|alexa|cortana|bixby|olly|assistant|computer',
+    'sayso|say so|siri|google|alexa|cortana|bixby|android|olly|assistant|computer',
     'ok|okay|alright|all right|right|so|well|yes|yeah|yep|sure|of course|oh|ah|er|hmm|like',
     'and|also|then|now|next|first|just|actually|anyway|maybe|wait|quick|quickly|real quick',
+    "immediately|urgently|i said|[i'd|i had|i] better|see if you can|use [my|the] phone (to|and)",
     'please|pls|plz|kindly|go [ahead] [and]|hurry [up] and|do me a (favor|favour) [and]',
     '(can|could|would|will) (you|u|ya) [possibly]|(can|could|may) (i|we)',
     '(would|do) you mind|(are you|would you be) able to|do you think you (can|could)',
@@ -41,10 +52,14 @@ export const ENGLISH_PHRASES: CommandPhrases = {
     "(i wonder|i was wondering|i'm wondering) if you (could|can|would)|how about|why don't you",
     "(i|we) [really|just] (want|wanted|need|would like|would love) [you|for you] to|(i'd|we'd) (like|love) [you|for you] to",
     "(i|we) (have to|got to|gotta|wanna|must|should)|i've (got to|gotta)|(need|want|have) to|gotta|wanna",
-    "(i'm|i am|we're|we are) (going to|gonna|trying to|ready to)|[it's] time to",
+    "(i'm|i am|we're|we are) (going to|gonna|trying to|ready to)|[it's] time [for me] to",
     "let's|let (me|us)|lemme|help me [to]|try [to|and]|(be|make) sure (to|you)"
   ),
+  questionPreambles: createPhraseSet(
+    "(can|could|would|will|may|do|are) (you|u|ya|i|we)|(is|would) it|how about|why don't"
+  ),
   fillers: createPhraseSet(
+    '(from|in) my (contacts|contact list|address book|phone book)',
     'please|pls|plz|for (me|us)|[right] now|right away|straight away|immediately|at once',
     'real quick|quickly|asap|again|back|one more time|er|ah|hmm'
   ),
@@ -57,18 +72,25 @@ export const ENGLISH_PHRASES: CommandPhrases = {
   verbs: new PhraseTable<Verb>([
     ['(call|ring|phone|dial|telephone|buzz) [up]|redial|phonecall', { features: CALL }],
     [
-      '(try|(would|do) you mind|how about) (calling|ringing|phoning|dialing|dialling)',
+      '(try|start|(would|do) you mind|how about) (calling|ringing|phoning|dialing|dialling)',
       { features: CALL },
     ],
     ['(talk|speak) (to|with)|connect me (to|with)|put me through to', { features: CALL }],
     ['get (hold|ahold|a hold) of|(get|put) [me] on the (phone|line) (with|to)', { features: CALL }],
+    [
+      'try|contact|reach [out to]|hit up|get back to|(get in (touch|contact)|touch base|connect) with',
+      { features: CALL, isVague: true },
+    ],
     [`${FACETIME_NAME} [video]|videocall|videochat`, { features: FACETIME }],
     ['text|txt|message|msg|write|reply|respond', { features: MESSAGE, allowsBodyFirst: true }],
     [
-      '(reply to|respond to|answer) (my|the|that) [last|latest] (text|message) from',
+      '(reply to|respond to|answer) [my|the|that] [last|latest] (text|message) [[i] received|i got] from',
       { features: MESSAGE },
     ],
-    ['(reply to|respond to|answer) (my|the|that) [last|latest] email from', { features: MAIL }],
+    [
+      '(reply to|respond to|answer) [my|the|that] [last|latest] (email|mail) [[i] received|i got] from',
+      { features: MAIL },
+    ],
     ['ping|dm|answer', { features: MESSAGE, isUsuallyNoun: true }],
     [
       '(try|start|continue|(would|do) you mind|how about) (texting|messaging)',
@@ -80,37 +102,41 @@ export const ENGLISH_PHRASES: CommandPhrases = {
     ]),
     ['i message', { features: { ...MESSAGE, messenger: 'messages' }, isUsuallyNoun: true }],
     ['tell|inform|notify|warn|say to|(would|do) you mind telling', { features: TELL }],
-    ['wish', { features: TELL, isUsuallyNoun: true }],
+    ['wish|alert', { features: TELL, isUsuallyNoun: true }],
+    ['thank', { features: { ...TELL, impliedText: 'thanks' }, isUsuallyNoun: true }],
+    ['(apologize|apologise) to', { features: { ...TELL, impliedText: 'sorry' } }],
     ['ask|check with|find out from|(would|do) you mind asking', { features: ASK }],
     ['remind', { features: REMIND }],
-    ['let', { features: TELL, particle: new PhraseTable([['know', {}]]) }],
-    [
-      'get [me]',
-      {
-        features: CALL,
-        particle: new PhraseTable([
-          ['on the (phone|line|horn)', CALL],
-          [`on (${FACETIME_NAME}|[a] video [call])`, FACETIME],
-        ]),
-      },
-    ],
+    ['let', LET_KNOW],
+    ['make sure', { features: TELL, particle: new PhraseTable([['knows', {}]]) }],
+    ['get', GET_ON_THE_PHONE],
+    ['get me', { ...GET_ON_THE_PHONE, isVague: true }],
     ['send [out|off|over]|say', { features: MESSAGE, needsObject: true, allowsBodyFirst: true }],
     [
       'shoot|drop|leave|compose|draft|type [up|out]|dictate|fire off',
       { features: MESSAGE, needsObject: true },
     ],
     [
-      "(try|(would|do) you mind) (giving|making|placing|sending)|give|return|make|place|start [up]|begin|initiate|open [up]|create|prepare|do|have|launch|set up|put (in|through|me on)|(hop|jump|get) on|i (want|need|would like)|i'd like",
+      "(try|(would|do) you mind) (giving|making|placing|sending)|give|return|make|place|start [up]|begin|initiate|open [up]|create|prepare|do|have|launch|set up|put [in|through|me on]|(hop|jump|get) on|i (want|need|would like)|i'd like",
       { features: {}, needsObject: true },
     ],
   ]),
+  participles: new PhraseTable<Verb>([
+    ['telling|informing', { features: TELL }],
+    ['asking', { features: ASK }],
+    ['reminding', { features: REMIND }],
+    ['letting', LET_KNOW],
+  ]),
   nonCommands: createPhraseSet(
+    'thank (god|goodness|heaven[s]|the lord|ya)|call (a|an) (uber|lyft)|remind to',
     '(make|create|start) [a] [new] note|write down|open (my|the)|i (want|need) a ring',
-    'text size|phone number|email address|call (history|log|forwarding|waiting)'
+    'text size|phone number|email address|call (history|log|forwarding|waiting|quality)'
   ),
   verbConnectors: createPhraseSet('and|to'),
+  contrastConnectors: createPhraseSet('but'),
+  purposeOpeners: createPhraseSet('and|to|because'),
   objectPrefixes: createPhraseSet(
-    'a|an|another|the|this|that|my|new|quick|short|brief|little|following|last|latest'
+    'a|an|another|the|this|that|my|new|quick|short|brief|little|following|last|latest|[most] recent|urgent|personal'
   ),
   indefiniteArticles: createPhraseSet('a|an|another'),
   objects: new PhraseTable([
@@ -122,7 +148,8 @@ export const ENGLISH_PHRASES: CommandPhrases = {
     ],
     [`(${FACETIME_NAME} (audio|voice)|audio [only] ${FACETIME_NAME}) [call]`, FACETIME_AUDIO],
     ['(text|txt|[text] message|msg|note|reply|response|line|dm) [sent]', MESSAGE],
-    ['(email|e mail) sent', MAIL],
+    [`${MESSAGE_TYPE} (text|message|note)|heads up|headsup`, MESSAGE],
+    [`(email|e mail) sent|${MESSAGE_TYPE} (email|mail)`, MAIL],
   ]),
   appLaunchVerbs: createPhraseSet('open [up]|launch|use'),
   appPrepositions: createPhraseSet(
@@ -168,12 +195,12 @@ export const ENGLISH_PHRASES: CommandPhrases = {
       { isAudioOnly: true },
     ],
   ]),
-  recipientPrepositions: createPhraseSet('to|with|for|over to|out to'),
+  recipientPrepositions: createPhraseSet('to|with|for|over to|out to|through to|recipient'),
   dativePrepositions: createPhraseSet('to'),
   dativePattern: null,
   determiners: createPhraseSet('my|our|the'),
   linkers: new PhraseTable<Features>([
-    ['saying|stating|(that|which) (says|reads)|and (say|write)', QUOTATIVE],
+    ['[by] (saying|stating)|(that|which) (says|reads)|and (say|write)', QUOTATIVE],
     ['with the (message|text|words)|the following (message|text)|colon|word for word', QUOTATION],
     [
       `(and tell|telling) ${PRONOUN}|(and let|letting) ${PRONOUN} know|(and inform|informing) ${PRONOUN}`,
@@ -190,6 +217,7 @@ export const ENGLISH_PHRASES: CommandPhrases = {
       TELL,
     ],
     [`[to] ask ${PRONOUN}`, ASK],
+    [`[to] (tell|ask|remind) ${PRONOUN} (yourself|the truth)`, null],
     [`[to] remind ${PRONOUN}`, REMIND],
   ]),
   clauseLinkers: new PhraseTable<Features>([
@@ -200,6 +228,7 @@ export const ENGLISH_PHRASES: CommandPhrases = {
   ]),
   complementizers: new PhraseTable([
     ['that', 'complementizer'],
+    ["now that you['re|'ve]", 'literal'],
     [
       "that (is|isn't|was|wasn't|will|won't|would|wouldn't|should|could|can|can't|might|must|does|doesn't|did|didn't|has)",
       'literal',
@@ -214,7 +243,7 @@ export const ENGLISH_PHRASES: CommandPhrases = {
       'literal',
     ],
   ]),
-  bodyPlaceholders: createPhraseSet('it|this|that'),
+  bodyPlaceholders: createPhraseSet('it|(this|that) [information|info]'),
   sendInstructions: createPhraseSet('[and] [please] (send [it|that|this|the message]|do it)|and'),
   correctionMarkers: new PhraseTable([
     ['[oh] (no|nope|sorry|actually)|oops', 'weak'],

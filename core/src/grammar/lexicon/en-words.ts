@@ -29,7 +29,7 @@ export const ENGLISH_WORDS: WordClasses = {
     CONNECTIVES,
     "me|us|myself|yourself|your|his|their|these|those|if|whether|not|no|never|don't|nobody|no one|none",
     "some|any|all|(some|any)(one|body|thing)|nothing|has|have|had|does|doesn't|did|didn't|won't|can't",
-    'later|tomorrow|today|tonight|failed|ended|dropped|sent|received'
+    'later|tomorrow|today|tonight|failed|ended|died|dropped|sent|received'
   ),
   inanimateObjects: createPhraseSet(
     'time|truth|difference|weather|joke[s]|story|stories|question[s]|alarm|history|log|settings|notifications|phone|answer|reminder|list|code|review'
@@ -37,6 +37,10 @@ export const ENGLISH_WORDS: WordClasses = {
   recipientPronouns: createPhraseSet('him|her|them'),
   // English has no case endings, so only the indefinite article is excluded: "tell a joke".
   recipientPattern: /^(?!an?$)/,
+  femininePattern:
+    /^(?:her|m[ou]m(?:my)?|(?:grand)?(?:ma|mother|daughter)|sister|wife|aunt|girlfriend)$/,
+  masculinePattern:
+    /^(?:him|dad(?:dy)?|(?:grand)?(?:pa|father|son)|brother|husband|uncle|boyfriend)$/,
   namePrefixes: createPhraseSet(
     'mr|mrs|ms|miss|mister|dr|prof|st|rev|sgt|best|big|little|baby|older|younger|oldest|youngest|eldest|great|step|ex|old|new'
   ),
@@ -46,9 +50,9 @@ export const ENGLISH_WORDS: WordClasses = {
     [
       `aunt|auntie|aunty|uncle|cousin|grandma|grandpa|granny|grandad|grandmother|grandfather|nana|papa|father|
       brother|sister|son|daughter|niece|nephew|grandson|granddaughter|wife|husband|spouse|partner|boyfriend|
-      girlfriend|friend|buddy|neighbor|neighbour|roommate|coworker|colleague|boss|manager|landlord|
+      girlfriend|friend|buddy|neighbor|neighbour|roommate|coworker|co worker|family member|colleague|boss|manager|landlord|
       doctor|professor|coach|pastor|priest|rabbi|nurse|officer|captain|teacher|contact|
-      (mother|father|brother|sister|son|daughter) in law`,
+      (mother|father|brother|sister|son|daughter)[s] in law`,
       'title',
     ],
   ]),
@@ -60,8 +64,22 @@ export const ENGLISH_WORDS: WordClasses = {
   connectives: createPhraseSet(CONNECTIVES),
   clauseMarkers: createPhraseSet(QUESTION_WORDS, 'if|whether|[not|never] to|about'),
   subjects: createPhraseSet(SUBJECTS),
+  addresseePronouns: createPhraseSet("you['re|'ll|'ve]|u"),
+  nonFinalWords: createPhraseSet(
+    "a|an|the|my|our|your|their|and|or|but|if|whether|i'm|(i|we|you|he|she|they)'ll|(we|you|they)'re|(he|she|it)'s"
+  ),
+  goalWords: new PhraseTable([
+    [
+      `(go|head|fly|walk|talk|speak|listen|send|show|return|travel|belong|happen|explain|hand|lend|sell|bring|say)[s|ed|ing]|
+      (driv|mov|com|giv|tak|writ|invit)(e|es|ed|ing)|get[s|ting]|goes|went|gone|been|came|got|drove|flew|took|gave|
+      sent|spoke|wrote|said|sold|lent|brought|reply|replied|made it|trip|flight|ticket[s]|next|close|married`,
+      'required',
+    ],
+    ['way|back|train|bus|road', 'optional'],
+  ]),
   sentenceOpeners: createPhraseSet(
     SUBJECTS,
+    'running late|almost (there|home)|sounds good',
     'hi|hello|hey|bye|goodbye|goodnight|good (morning|afternoon|evening|night|luck|job)|happy|merry|welcome',
     "thanks|thank you|sorry|congrats|congratulations|yes|yeah|no|ok|okay|please|don't|(love|miss|see) you|on my way"
   ),
@@ -109,7 +127,7 @@ export const ENGLISH_WORDS: WordClasses = {
     '(photo|picture|pic|video|link|file|document|group|channel|account|sticker|problem|detail)[s]',
     'status|online|active|available|work[s|ing]|in|up|back|go|get|not'
   ),
-  ambiguousChannels: createPhraseSet('with'),
+  ambiguousChannels: createPhraseSet('with|in (signal|mail)|on mail'),
   locativePrepositions: createPhraseSet('on|in'),
   valueWords: new PhraseTable([
     [

@@ -10,6 +10,8 @@ export interface Features {
   messenger?: Messenger
   numberLabel?: NumberLabel
   isAudioOnly?: boolean
+  /** The start of the message that a verb stands for: "thanks" for "thank". */
+  impliedText?: string
 }
 
 export interface Verb {
@@ -22,6 +24,8 @@ export interface Verb {
   allowsBodyFirst?: boolean
   /** True when the word more often starts a statement, as in "WhatsApp keeps crashing". */
   isUsuallyNoun?: boolean
+  /** True when the verb can mean a call, a message or neither: "contact", "try". */
+  isVague?: boolean
 }
 
 /** The wording of commands. Patterns are in lower case and have no hyphens. */
@@ -30,6 +34,8 @@ export interface CommandPhrases {
   hesitations: PhraseTable<boolean>
   /** Everything that may precede the verb. It must hold no negation. */
   preambles: PhraseSet
+  /** The parts of `preambles` that make the command a question: "could you". */
+  questionPreambles: PhraseSet
   /** Politeness and urgency around the name. */
   fillers: PhraseSet
   /** Said before a name while recalling it. */
@@ -37,10 +43,16 @@ export interface CommandPhrases {
   /** Ignored after a call, although they would be the body of a message: "thanks". */
   callClosings: PhraseSet
   verbs: PhraseTable<Verb>
+  /** Take over from a message verb before the name: "(send a text) asking". */
+  participles: PhraseTable<Verb>
   /** Start with a verb or an object, but are not commands: "make a note". */
   nonCommands: PhraseSet
   /** Joins two verbs: "send a text and tell Anna". */
   verbConnectors: PhraseSet
+  /** Joins an excluded name and the intended one: "not Mom but Dad". */
+  contrastConnectors: PhraseSet
+  /** Start the purpose of a call, where a negation cancels nothing: "and say I don't know". */
+  purposeOpeners: PhraseSet
   /** Articles and adjectives before an object. */
   objectPrefixes: PhraseSet
   objects: PhraseTable<Features>
@@ -103,6 +115,9 @@ export interface WordClasses {
   recipientPronouns: PhraseSet
   /** Matches a word that is inflected as a recipient. */
   recipientPattern: RegExp
+  /** Match the pronouns and the recipients of "text" whose gender is certain. */
+  femininePattern: RegExp
+  masculinePattern: RegExp
   /** Words that need another to form a name: "Mr", "little". */
   namePrefixes: PhraseSet
   /** Common nouns that name a contact. A `title` can precede a name, as in "Aunt Linda". */
@@ -117,6 +132,11 @@ export interface WordClasses {
   /** Start a reported question or request: "if", "when", "to". */
   clauseMarkers: PhraseSet
   subjects: PhraseSet
+  addresseePronouns: PhraseSet
+  /** Words that cannot end a sentence: "the", "if". */
+  nonFinalWords: PhraseSet
+  /** Words that take a `dativePrepositions` phrase: "going (to Boston)", "on my way [to Boston]". */
+  goalWords: PhraseTable<'required' | 'optional'>
   /** Start direct speech: subject pronouns, greetings and verbs in the first person. */
   sentenceOpeners: PhraseSet
   questionWords: PhraseSet
@@ -139,7 +159,7 @@ export interface WordClasses {
   appActivityVerbs: PhraseSet
   /** Words that a following "on Viber" completes: "photos", "available". */
   appContentWords: PhraseSet
-  /** Channel phrases that have another sense at the end of a sentence: "(wrong) with Viber". */
+  /** Channel phrases that have another sense: "(wrong) with Viber", "in signal (range)". */
   ambiguousChannels: PhraseSet
   locativePrepositions: PhraseSet
   /** Words that a self-correction replaces with another of the same class. */

@@ -41,6 +41,9 @@ export const UKRAINIAN_WORDS: WordClasses = {
   recipientPronouns: createPhraseSet('йому|їй|їм|його|її|їх|нього|неї|них'),
   // Dative, accusative and genitive endings, but not that of an infinitive.
   recipientPattern: /(?:[іїуюаяa-z]|(?<![аиіяус]т)и|ій|ого|[ая]м|ів)$/,
+  // Other datives in "-і" can be masculine: "Миколі", "Саші".
+  femininePattern: /^(?:їй|її|неї|мамі|сестрі|бабусі)$|(?:[ия]н|л[ае]н|ксан|нн|[ії]вн|[^ь]ц)і$|ії$/,
+  masculinePattern: /^(?:його|нього)$|(?:[оеє]ві|[ую])$/,
   namePrefixes: createPhraseSet(
     'пан(у|ові|а|і|ом)|(старш|молодш|менш|найкращ|двоюрідн)(ій|ому|ого|у|ої)'
   ),
@@ -65,6 +68,16 @@ export const UKRAINIAN_WORDS: WordClasses = {
   connectives: createPhraseSet(CONNECTIVES),
   clauseMarkers: createPhraseSet(QUESTION_WORDS, 'чи|щоб|щоби|шоб|хай|нехай|що|шо|про|о котрій'),
   subjects: createPhraseSet(SUBJECTS),
+  addresseePronouns: createPhraseSet('[а] (ти|ви)'),
+  nonFinalWords: createPhraseSet(
+    'і|й|або|але|бо|щоб|шоб|чи|якщо|в|у|з|із|зі|на|до|для|від|біля|через|про|о|об'
+  ),
+  goalWords: new PhraseTable([
+    [
+      '(купи|взя|зроби|приготува|замови|залиши)(в|ла|ли)|куплю|візьму|зроблю|це|подарунок|сюрприз',
+      'required',
+    ],
+  ]),
   sentenceOpeners: createPhraseSet(
     SUBJECTS,
     '(у|в) (мене|нас|тебе|вас)|мені|нам|привіт|вітаю|вітання|дякую|спасибі|вибач[те]|пробач[те]|будь ласка|так|ні|ок|окей|добре',

@@ -32,6 +32,9 @@ it.each([
   ['start an audio call with Oscar Diaz', 'Oscar Diaz'],
   ['call my friend Oscar', 'friend Oscar'],
   ['call AT&T', 'AT&T'],
+  ['Call. Oscar. Diaz.', 'Oscar Diaz'],
+  ['start calling Oscar', 'Oscar'],
+  ['Call Oscar from my contacts', 'Oscar'],
   ['call IT support', 'IT support'],
   ["call mom's", "mom's"],
 ])('finds the recipient in %j', (transcript, contactQuery) => {
@@ -41,6 +44,7 @@ it.each([
 it.each([
   ['Give Uncle Ray a ring on his cell.', 'Uncle Ray', 'mobile'],
   ['Call Nadia at the office', 'Nadia', 'work'],
+  ['try oscar on his cell', 'oscar', 'mobile'],
   ['call nadia on her work phone thanks', 'nadia', 'work'],
   ["Call Nadia's mobile.", 'Nadia', 'mobile'],
   ['Call Dad at home, no, at work', 'Dad', 'work'],
@@ -101,8 +105,22 @@ it.each([
   ['Call Tess, actually, FaceTime her', 'facetime', 'Tess'],
   ['give Mom a call no wait give Dad a call', 'call', 'Dad'],
   ['give Mom I mean Dad a call', 'call', 'Dad'],
+  ["Don't call Mom, call Dad", 'call', 'Dad'],
+  ["don't text Tess just call her", 'call', 'Tess'],
+  ['Call not Mom but Dad', 'call', 'Dad'],
   ['Send Anna a text no wait call her', 'call', 'Anna'],
   ['Text Anna no wait call Anna', 'call', 'Anna'],
 ])('follows the self-correction in %j', (transcript, action, contactQuery) => {
   expect(parse(transcript)).toMatchObject({ action, contactQuery })
 })
+
+it.each(['Contact Oscar', 'Try Oscar again', 'Get me Oscar', 'Get in touch with Oscar'])(
+  'reads the vague %j as a call that must not run automatically',
+  (transcript) => {
+    expect(parse(transcript)).toMatchObject({
+      action: 'call',
+      contactQuery: 'Oscar',
+      hasIgnoredWords: true,
+    })
+  }
+)

@@ -9,6 +9,11 @@ it.each([
   "I don't want to call Mom",
   'No need to call Mom',
   'never call Gus',
+  "Don't call Mom or text Dad",
+  "Don't call Mom and call Dad",
+  "Don't let Mom call Dad",
+  "Don't call Mom, don't call Dad",
+  "Don't call Mom, call Dad, never mind",
   "Call Mom, actually don't",
   'call mom never mind',
   'Call Dad. Stop.',
@@ -67,6 +72,14 @@ it.each([
   'email address for Oscar',
   'phone number for the bank',
   'mail the package',
+  'Thank God for that',
+  'Thank you for the flowers',
+  'try yoga at home',
+  'contact lenses',
+  'get me directions',
+  'ring the alarm at six',
+  "Text I'm going to Boston",
+  'No, tell Oscar',
 ])('rejects %j', (transcript) => {
   expect(parse(transcript)).toBeNull()
 })

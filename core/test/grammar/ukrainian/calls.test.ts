@@ -89,3 +89,15 @@ it.each([
 ])('follows the self-correction in %j', (transcript, action, contactQuery) => {
   expect(parse(transcript)).toMatchObject({ action, contactQuery })
 })
+
+it.each([
+  'Не дзвони мамі, подзвони татові',
+  'Подзвони не мамі а татові',
+  'Подзвони татові а не мамі',
+])('skips the excluded person in %j', (transcript) => {
+  expect(parse(transcript)).toMatchObject({ action: 'call', contactQuery: 'татові' })
+})
+
+it('keeps a call whose reason has a negation', () => {
+  expect(parse('Подзвони мамі бо вона не відповідає')?.contactQuery).toBe('мамі')
+})

@@ -155,3 +155,17 @@ it.each([
 ])('finds no self-correction in %j', (transcript, correctedText) => {
   expect(parse(transcript)?.body?.correctedText).toBe(correctedText)
 })
+
+it.each([
+  ['Напиши татові передай їй привіт', 'передай їй привіт'],
+  ['Напиши Ярині скажи йому що я тут', 'скажи йому що я тут'],
+  ['Напиши Остапу спитай у мами', 'спитай у мами'],
+  ['Напиши Остапу на пошту прийшла посилка', 'на пошту прийшла посилка'],
+  ['Напиши Остапу що сказав лікар?', 'що сказав лікар?'],
+])('keeps the first words of the body in %j', (transcript, exactText) => {
+  expect(parse(transcript)).toMatchObject({ channel: null, body: { exactText } })
+})
+
+it('starts the body with the thanks that the verb stands for', () => {
+  expect(parse('Подякуй Ярині за квіти')?.body?.exactText).toBe('дякую за квіти')
+})
