@@ -20,6 +20,10 @@ export interface PronounMention {
   role: 'subject' | 'object' | 'oblique' | 'possessive' | 'reflexive'
   /** Which earlier nouns it could refer to instead of the recipient. */
   antecedents: 'any' | 'salient' | 'none'
+  /** True when the clause would be no news to the recipient if it were about them: "I found her". */
+  suggestsThirdParty: boolean
+  /** True when it can belong to a new clause that no conjunction or punctuation marks. */
+  isInRunOnClause: boolean
 }
 
 /** The start of a clause, or a subject that is neither a noun nor a third-person pronoun. */
@@ -88,6 +92,7 @@ function refersToRecipient(state: DiscourseState, pronoun: PronounMention): bool
   // In "Sarah called her" the subject is not a possible antecedent: that would be "herself".
   const excludesSubject =
     role === 'object' &&
+    !pronoun.isInRunOnClause &&
     typeof subject === 'object' &&
     listGenders(subject.gender).includes(gender) &&
     (subject.isSalient || antecedents === 'any')
@@ -96,8 +101,9 @@ function refersToRecipient(state: DiscourseState, pronoun: PronounMention): bool
 }
 
 /** "I'll call him" and "his package came" are reports. "He said yes" and "call him" may be verbatim. */
-function impliesReportedSpeech(state: DiscourseState, { role }: PronounMention): boolean {
-  return role === 'possessive' || (role !== 'subject' && state.hasSpeaker)
+function impliesReportedSpeech(state: DiscourseState, pronoun: PronounMention): boolean {
+  if (pronoun.role === 'possessive') return true
+  return pronoun.role !== 'subject' && state.hasSpeaker && !pronoun.suggestsThirdParty
 }
 
 /** An unmarked pronoun introduces a salient person unless an earlier noun accounts for it. */

@@ -15,6 +15,9 @@ const CATEGORIES = new Map(
 /** Verbs that are newer than WordNet. */
 const MODERN_VERBS = createWordSet('text facetime venmo whatsapp skype uber rsvp unsubscribe')
 const CLOSED_CLASS_TAGS = createWordSet('DT CC IN TO PRP PRP$')
+const ANIMATE_SENSES = createWordSet('noun.person noun.animal')
+/** Senses that many nouns for people also have: a contractor is a firm, and a principal is a sum. */
+const COMPATIBLE_SENSES = createWordSet('noun.group noun.body noun.possession')
 const SHORT_VOWEL_STEM = /^[^aeiou]+[aeiou][^aeiouwxy]$/
 
 export function getPrimaryTag(key: string): string {
@@ -33,6 +36,18 @@ export function getCategories(key: string): readonly string[] {
 /** True when `key` is a common word, whether or not it is also a name. */
 export function isCommonWord(key: string): boolean {
   return key in winkLexicon.lexicon || getBaseForm(key) !== key
+}
+
+/** True when WordNet lists the noun `key` as a person or an animal, and not as an everyday thing. */
+export function isAnimateNoun(key: string): boolean {
+  const { wnSenses, wnWords, wnWordSenses } = winkLexicon
+  const nounSenses = (wnWordSenses[wnWords[key] ?? -1] ?? [])
+    .map((senseIndex) => wnSenses[senseIndex] ?? '')
+    .filter((sense) => sense.startsWith('noun.'))
+  return (
+    nounSenses.some((sense) => ANIMATE_SENSES.has(sense)) &&
+    nounSenses.every((sense) => ANIMATE_SENSES.has(sense) || COMPATIBLE_SENSES.has(sense))
+  )
 }
 
 /** Returns the base form of the verb `key`, or `key` itself when it is no inflected verb. */

@@ -6,18 +6,28 @@ import {
   AUXILIARIES,
   COORDINATORS,
   DETERMINERS,
+  hasVerbClitic,
   isClauseOpener,
+  isMedialAdverb,
+  PREPOSITIONS,
   splitClitic,
+  TIME_WORDS,
 } from './function-words.ts'
 import { getBaseForm, getPrimaryTag, hasTag } from './lexicon.ts'
-import { createPersonMention } from './people.ts'
+import { createPersonMention, isPersonWord } from './people.ts'
 import { describePronoun } from './pronouns.ts'
 
 const SPEAKER_PRONOUNS = createWordSet('i we me us')
-const OTHER_SUBJECTS = createWordSet('there someone somebody anyone anybody everyone nobody')
+const OTHER_SUBJECTS = createWordSet('there anyone anybody everyone nobody')
+const INDEFINITE_PEOPLE = createWordSet('someone somebody')
+const INFINITIVE_MARKERS = createWordSet('to gonna wanna')
+/** Past actions that their object can be unaware of: "I sent him the photos". */
+const REMOTE_ACTION_VERBS = createWordSet(`
+  send leave buy get make order book save miss call text email pay venmo add invite try
+`)
 /** Words that take a clause with no "that". */
 const BRIDGE_WORDS = createWordSet('say think know hope hear guess believe sure')
-/** At the start of a body these omit "I" ("miss her"); any other verb there is an imperative. */
+/** At the start of a clause these omit "I" ("miss her"); any other verb there is an imperative. */
 const ELLIPTICAL_VERBS = createWordSet('love miss see thank meet hope wish need')
 /** After one of these, a request describes what someone else does: "ask Mike if he can". */
 const DELEGATING_VERBS = createWordSet('ask tell remind see')
@@ -39,12 +49,28 @@ export function listMentions(tokens: readonly BodyToken[], firstMood: Mood): Men
     isRecipientAction &&= !DELEGATING_VERBS.has(key)
     if (pronoun) {
       const antecedents = isRecipientAction ? getAntecedentsInRequest(tokens, index) : 'any'
-      mentions.push({ type: 'pronoun', index, ...pronoun, antecedents })
+      mentions.push({
+        type: 'pronoun',
+        index,
+        ...pronoun,
+        antecedents,
+        suggestsThirdParty: describesSharedEvent(tokens, index),
+        isInRunOnClause: isInRunOnClause(tokens, index),
+      })
       // In "wants her to call him" the infinitive has a subject of its own.
       if (getKey(tokens, index + 1) === 'to') mentions.push(CLAUSE_START)
     } else if (SPEAKER_PRONOUNS.has(key)) {
-      mentions.push({ type: 'subject', referent: 'speaker' })
-    } else if (index === 0 && startsWithImperative(tokens)) {
+      // In "Tom and I will meet him" Tom remains the subject.
+      const previous = mentions.at(-1)
+      const isJointSubject =
+        previous?.type === 'noun' &&
+        previous.isSubject &&
+        getKey(tokens, index - 1) === 'and' &&
+        isPersonWord(tokens, index - 2)
+      if (!isJointSubject) mentions.push({ type: 'subject', referent: 'speaker' })
+    } else if (INDEFINITE_PEOPLE.has(key)) {
+      mentions.push({ type: 'noun', gender: null, isSalient: false, isSubject: true })
+    } else if (isImperative(tokens, index)) {
       mentions.push({ type: 'subject', referent: 'recipient' })
     } else if (startsClause(tokens, index)) {
       mentions.push(CLAUSE_START)
@@ -58,6 +84,35 @@ export function listMentions(tokens: readonly BodyToken[], firstMood: Mood): Men
   return mentions
 }
 
+/** True when nothing links the pronoun's verb to the subject: "Kate is upset go talk to her". */
+function isInRunOnClause(tokens: readonly BodyToken[], pronounIndex: number): boolean {
+  const verbIndex = findGovernorIndex(tokens, pronounIndex)
+  if (!hasTag(getKey(tokens, verbIndex), 'VB', 'VBD')) return false
+  const linkIndex = verbIndex - (isMedialAdverb(getKey(tokens, verbIndex - 1)) ? 2 : 1)
+  const link = getKey(tokens, linkIndex)
+  const isLinked =
+    [AUXILIARIES, COORDINATORS, DETERMINERS, INFINITIVE_MARKERS].some((words) => words.has(link)) ||
+    hasVerbClitic(link) ||
+    INDEFINITE_PEOPLE.has(link) ||
+    isPersonWord(tokens, linkIndex)
+  return !isLinked
+}
+
+/** True for "I dropped her off" and "I'm with her", which the person concerned already knows. */
+function describesSharedEvent(tokens: readonly BodyToken[], pronounIndex: number): boolean {
+  if (/^(?:i'm|am|we're|are) with /.test(getPhrase(tokens, pronounIndex - 2))) return true
+  const verb = getKey(tokens, findGovernorIndex(tokens, pronounIndex))
+  const baseForm = getBaseForm(verb)
+  return (
+    hasTag(verb, 'VBD', 'VBN') && !REMOTE_ACTION_VERBS.has(baseForm) && getPrimaryTag(verb) !== 'VB'
+  )
+}
+
+/** Returns the index of the word whose object the pronoun is, directly or through a preposition. */
+function findGovernorIndex(tokens: readonly BodyToken[], pronounIndex: number): number {
+  return pronounIndex - (PREPOSITIONS.has(getKey(tokens, pronounIndex - 1)) ? 2 : 1)
+}
+
 function getAntecedentsInRequest(
   tokens: readonly BodyToken[],
   pronounIndex: number
@@ -67,10 +122,17 @@ function getAntecedentsInRequest(
   return ERRAND_PHRASE.test(phrase) ? 'salient' : 'any'
 }
 
-function startsWithImperative(tokens: readonly BodyToken[]): boolean {
-  const verb = getKey(tokens, 0)
+function isImperative(tokens: readonly BodyToken[], index: number): boolean {
+  const previousKey = getKey(tokens, index - 1)
+  if (index > 0 && previousKey !== 'please' && !TIME_WORDS.has(previousKey)) return false
+  if (isReportingVerb(tokens, index)) return false
+  const verb = getKey(tokens, index)
   const isBaseForm = hasTag(verb, 'VB') && getBaseForm(verb) === verb
-  return isBaseForm && !ELLIPTICAL_VERBS.has(verb) && describePronoun(tokens, 1)?.role === 'object'
+  return (
+    isBaseForm &&
+    !ELLIPTICAL_VERBS.has(verb) &&
+    describePronoun(tokens, index + 1)?.role === 'object'
+  )
 }
 
 function startsClause(tokens: readonly BodyToken[], index: number): boolean {

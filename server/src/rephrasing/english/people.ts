@@ -16,8 +16,9 @@ import {
   hasVerbClitic,
   isMedialAdverb,
   splitClitic,
+  TIME_WORDS,
 } from './function-words.ts'
-import { getCategories, hasTag, isCommonWord } from './lexicon.ts'
+import { getCategories, hasTag, isAnimateNoun, isCommonWord } from './lexicon.ts'
 
 // The lexicon has no gender for kinship words, titles, or names that are also common words.
 const MASCULINE_NOUNS = createWordSet(`
@@ -39,10 +40,15 @@ const UNISEX_NAMES = createWordSet(`
 const PLURAL_RECIPIENTS = createWordSet('parents grandparents folks kids neighbors neighbours and')
 const OTHER_ANIMATE_NOUNS = createWordSet(`
   cousin kid roommate neighbour nurse coach client vet dentist babysitter buddy dog puppy cat kitten
+  ex bestie ceo gp tech uber lyft oldest eldest youngest horse pony bird bunny rabbit
 `)
 const HOLIDAYS = createWordSet('christmas thanksgiving easter halloween hanukkah eid diwali')
 /** Heads of compounds such as "dentist appointment", which introduce no person. */
 const COMPOUND_HEADS = createWordSet('appointment office visit food shower day note')
+const IMPERSONAL_CATEGORIES = createWordSet('Month Organization Demonym Country Expression')
+const COPULA_AND_DETERMINER =
+  /\b(?:s?he's|i'm|(?:s?he|i) (?:is|am|was)) (?:such |not )?(?:an?|the|my)(?: \w+)?$/
+const MAX_COPULA_DISTANCE = 5
 const LOCATIVE_PREPOSITIONS = createWordSet('at in on near via')
 
 export function describeRecipient({ contactQuery }: RephraseInput): Recipient {
@@ -60,19 +66,21 @@ export function createPersonMention(
 ): NounMention | null {
   if (!isPersonWord(tokens, index) || continuesName(tokens, index)) return null
   const end = skipWhile(tokens, index + 1, (_key, wordIndex) => continuesName(tokens, wordIndex))
-  // "at the dentist" names a place, and "Tom and I" is part of the speaker's side.
+  // "at the dentist" names a place.
   const isPlace = getPhrase(tokens, index - 2).startsWith('at the ')
-  const includesSpeaker =
-    getPhrase(tokens, end).startsWith('and i ') && isSentenceStart(tokens, index)
-  if (isPlace || includesSpeaker || COMPOUND_HEADS.has(getKey(tokens, end))) return null
+  if (isPlace || isPredicateNoun(tokens, index) || COMPOUND_HEADS.has(getKey(tokens, end)))
+    return null
 
+  const isJointSubject =
+    getPhrase(tokens, end).startsWith('and i ') && isSentenceStart(tokens, index)
   const keys = tokens.slice(index, end).map(({ key }) => splitClitic(key).host)
   const gender = keys.map(getWordGender).find((value) => value !== null) ?? null
   return {
     type: 'noun',
     gender,
-    isSalient: gender !== null || !keys.every(isRoleNoun),
-    isSubject: isSingularVerb(getKey(tokens, skipWhile(tokens, end, isMedialAdverb))),
+    isSalient: gender !== null || !keys.every((key) => isRoleNoun(key) || isAnimateNoun(key)),
+    isSubject:
+      isJointSubject || isSingularVerb(getKey(tokens, skipWhile(tokens, end, isMedialAdverb))),
   }
 }
 
@@ -88,7 +96,11 @@ export function isPersonWord(tokens: readonly BodyToken[], index: number): boole
     return false
   const key = splitClitic(token.key).host
   if (MASCULINE_NOUNS.has(key) || FEMININE_NOUNS.has(key)) return true
-  if (isRoleNoun(key)) return !hasTag(key, 'VB') || DETERMINERS.has(getKey(tokens, index - 1))
+  if (isCommonWordUsedAsName(tokens, index)) return true
+  const previousKey = getKey(tokens, index - 1)
+  if (isRoleNoun(key)) return !hasTag(key, 'VB') || DETERMINERS.has(previousKey)
+  if (key === 'one') return previousKey === 'little'
+  if (hasDeterminer(tokens, index) && isAnimateNoun(key)) return true
 
   const hasCapital = hasNameCapital(tokens, index)
   if (isListedName(key)) {
@@ -101,6 +113,42 @@ export function isPersonWord(tokens: readonly BodyToken[], index: number): boole
   const isListed = getCategories(key).length > 0 || isCommonWord(key) || AUXILIARIES.has(key)
   const isRareNoun = hasTag(`${key}s`, 'NNS', 'VBZ') || hasTag(key, 'NNS', 'RB')
   return !isListed && (hasCapital || !isRareNoun) && !hasModifier(tokens, index)
+}
+
+/** Only the capital shows that Pepper or Summer is a name. "To Target" and "New Year" are not. */
+function isCommonWordUsedAsName(tokens: readonly BodyToken[], index: number): boolean {
+  if (!tokens[index]?.isCapitalized) return false
+  const key = getKey(tokens, index)
+  const isImpersonal =
+    TIME_WORDS.has(key) || getCategories(key).some((tag) => IMPERSONAL_CATEGORIES.has(tag))
+  const isCity = getCategories(key).includes('City') && getKey(tokens, index - 1) !== 'with'
+  const isInTitle = [tokens[index - 1], tokens[index + 1]].some(
+    (token) => token?.isCapitalized && splitClitic(token.key).host !== 'i'
+  )
+  if (isImpersonal || isCity || isInTitle || !hasTag(key, 'NN', 'JJ')) return false
+  // The command's words precede the body, so its first word has no capital by default.
+  if (index === 0) return isSingularVerb(getKey(tokens, 1))
+  return (
+    hasNameCapital(tokens, index) &&
+    !hasModifier(tokens, index) &&
+    getKey(tokens, index - 1) !== 'to'
+  )
+}
+
+/** True for the noun in "she's the best mom", which describes the subject and introduces nobody. */
+function isPredicateNoun(tokens: readonly BodyToken[], index: number): boolean {
+  const precedingKeys = tokens
+    .slice(Math.max(0, index - MAX_COPULA_DISTANCE), index)
+    .map(({ key }) => key)
+  return COPULA_AND_DETERMINER.test(precedingKeys.join(' '))
+}
+
+function hasDeterminer(tokens: readonly BodyToken[], index: number): boolean {
+  const previousKey = getKey(tokens, index - 1)
+  return (
+    DETERMINERS.has(previousKey) ||
+    (DETERMINERS.has(getKey(tokens, index - 2)) && hasTag(previousKey, 'JJ'))
+  )
 }
 
 function getWordGender(key: string): Gender | null {

@@ -11,6 +11,7 @@ import {
   TIME_WORDS,
 } from './function-words.ts'
 import { getBaseForm, getPrimaryTag, hasTag } from './lexicon.ts'
+import { isPersonWord } from './people.ts'
 
 /** Verbs whose first object is a person: "give her money", "wish her luck". */
 const DITRANSITIVE_VERBS = createWordSet('give owe wish tell lend offer promise teach remind venmo')
@@ -22,6 +23,8 @@ const GIFT_NOUNS = createWordSet(`
 `)
 /** Verbs that take an object and a bare infinitive: "let her know". */
 const CAUSATIVE_VERBS = createWordSet('let make help')
+/** Verbs that take a clause but no personal object: "hope her back is better". */
+const CLAUSAL_VERBS = createWordSet('hope hoping think guess')
 const PERCEPTION_VERBS = createWordSet('see hear watch')
 const TRANSPORT_VERBS = createWordSet('drive take walk bring get send want need welcome')
 const ACTIVITY_GERUNDS = createWordSet('shopping dancing swimming fishing camping skiing bowling')
@@ -71,14 +74,19 @@ export function startsNounPhrase(tokens: readonly BodyToken[], index: number): b
 function canGovernObject(tokens: readonly BodyToken[], index: number): boolean {
   const key = getKey(tokens, index)
   if (tokens[index]?.kind !== 'word' || isClauseOpener(key) || hasVerbClitic(key)) return false
+  if (CLAUSAL_VERBS.has(key)) return false
   return !AUXILIARIES.has(key) || getBaseForm(key) === 'have'
 }
 
 /** "give her sister a ride" and "give her keys to Tom" have a complement after the noun. */
 function hasSecondComplement(tokens: readonly BodyToken[], index: number, verb: string): boolean {
   const noun = tokens[index + 1]
-  if (!noun || !isNoun(noun.key) || noun.isCapitalized || GIFT_NOUNS.has(noun.key)) return false
+  if (!noun || !isNoun(noun.key) || noun.isCapitalized) return false
   const key = getKey(tokens, index + 2)
+  // In "give her tickets to the game" the phrase with "to" names no receiver.
+  if (GIFT_NOUNS.has(noun.key)) {
+    return key === 'to' && [3, 4].some((offset) => isPersonWord(tokens, index + offset))
+  }
   // In "tell her dinner is ready" the noun is the subject of a clause.
   if (verb === 'tell' || verb === 'remind') return !AUXILIARIES.has(key)
   return (

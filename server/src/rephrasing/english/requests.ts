@@ -6,8 +6,8 @@ import {
   tokenizeBody,
   type BodyToken,
 } from '../tokens.ts'
-import { DETERMINERS, OBJECT_PRONOUNS, WH_WORDS } from './function-words.ts'
-import { hasTag } from './lexicon.ts'
+import { DETERMINERS, isNominativePronoun, OBJECT_PRONOUNS, WH_WORDS } from './function-words.ts'
+import { getPrimaryTag, hasTag } from './lexicon.ts'
 
 const REQUEST_MODIFIERS = createWordSet('please kindly not never also')
 /** Phrases that start with "to" but request nothing. */
@@ -21,7 +21,7 @@ const FRONTED_CLAUSE =
 export function convertRequest(tokens: BodyToken[]): BodyToken[] {
   const markerIndex = findInfinitiveMarker(tokens, 0)
   if (markerIndex === null) return tokens
-  const imperative = tokens.toSpliced(markerIndex, 1)
+  const imperative = convertCoordinatedNegation(tokens.toSpliced(markerIndex, 1))
   const negationIndex =
     getKey(tokens, markerIndex - 1) === 'not'
       ? markerIndex - 1
@@ -37,6 +37,26 @@ export function findInfinitiveMarker(tokens: readonly BodyToken[], start: number
   const verb = tokens[index + 1]
   if (getKey(tokens, index) !== 'to' || !verb || !canBeInfinitive(verb)) return null
   return INFINITIVE_IDIOM.test(getPhrase(tokens, index)) ? null : index
+}
+
+/** "Bring it and not lose it" takes "don't", unless "not" can belong to a nested verb or clause. */
+function convertCoordinatedNegation(tokens: BodyToken[]): BodyToken[] {
+  const index = skipWhile(
+    tokens,
+    0,
+    (key, keyIndex) =>
+      key !== 'to' &&
+      !isNominativePronoun(key) &&
+      !getPhrase(tokens, keyIndex).startsWith('and not ')
+  )
+  const verb = getKey(tokens, index + 2)
+  if (
+    getKey(tokens, index) !== 'and' ||
+    getKey(tokens, index + 1) !== 'not' ||
+    getPrimaryTag(verb) !== 'VB'
+  )
+    return tokens
+  return tokens.toSpliced(index + 1, 1, ...tokenizeBody("don't"))
 }
 
 /** An unlisted lower-case word counts as a verb ("to venmo me"); a capitalized one is a name. */

@@ -4,6 +4,12 @@ declare module 'wink-lexicon' {
   const winkLexicon: {
     /** Penn Treebank tags by lower-case word, the most frequent tag first. */
     lexicon: Record<string, readonly string[] | undefined>
+    /** The index of each WordNet lemma in `wnWordSenses`. */
+    wnWords: Record<string, number | undefined>
+    /** The indexes in `wnSenses` of each lemma's senses. */
+    wnWordSenses: readonly (readonly number[])[]
+    /** WordNet's semantic classes, such as "noun.person". */
+    wnSenses: readonly string[]
   }
   export default winkLexicon
 }

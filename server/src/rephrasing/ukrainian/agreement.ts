@@ -1,10 +1,9 @@
 import type { Mood } from '../segments.ts'
 import { createWordSet, getKey, replaceWord, type BodyToken } from '../tokens.ts'
 import { getAdjectivePlural } from './adjectives.ts'
-import { hasPreverbalSubject, readVerbForm, type Clause } from './clauses.ts'
+import { hasPreverbalSubject, isRunOnClause, readVerbForm, type Clause } from './clauses.ts'
 import type { VerbForm } from './conjugation.ts'
 import { isRequestMarker } from './function-words.ts'
-
 import { getPastPlural, getSecondPerson } from './verbs.ts'
 
 /** Verbs whose subject can only be a person, so that a noun beside them is their object. */
@@ -42,7 +41,11 @@ export function findRecipientClauses(
     const isRecipientClause =
       clause.subject === 'recipient' ||
       (hasRecipientTopic && omitsPersonalSubject(tokens, clause, followsRecipientClause))
-    if (isRecipientClause || clause.subject === 'other') hasRecipientTopic = isRecipientClause
+    // Without a verb, a noun is no object: "де маршрутка коли приїде".
+    const hasOtherTopic =
+      clause.subject === 'other' ||
+      (clause.subject === 'possible' && !clause.verb && clause.opener !== '')
+    if (isRecipientClause || hasOtherTopic) hasRecipientTopic = isRecipientClause
     if (clause.verb || clause.subject !== 'none') followsRecipientClause = isRecipientClause
     return isRecipientClause
   })
@@ -63,6 +66,21 @@ export function convertPredicates(
     }
   }
   return converted
+}
+
+/** "буде вдома" and "буде їхати" are said of a person; "буде дощ" and "буде зручно" are not. */
+export function hasPersonalComplement(
+  tokens: readonly BodyToken[],
+  { start, end }: Clause
+): boolean {
+  const keys = tokens.slice(start, end).map((token) => token.key)
+  if (keys.some((key) => IMPERSONAL_MARKERS.has(key))) return false
+  return keys.some(
+    (key, offset) =>
+      PERSON_LOCATIONS.has(key) ||
+      getAdjectivePlural(key) !== null ||
+      readVerbForm(tokens, start + offset) === 'infinitive'
+  )
 }
 
 /** Returns null when `key` needs no change. The past and adjectives agree only in number. */
@@ -86,21 +104,10 @@ function omitsPersonalSubject(
   }
   const key = getKey(tokens, verb.index)
   if (PERSONAL_VERBS.has(key)) return true
+  if (isRunOnClause(clause)) return false
   // "якщо вийде" means "if it works out".
   if (IMPERSONAL_VERBS.has(key) || (key === 'вийде' && opener.startsWith('як'))) return false
   if (key === 'буде') return subject === 'none' && hasPersonalComplement(tokens, clause)
   if (followsRecipientClause && opener === '') return !hasPreverbalSubject(tokens, clause)
   return subject === 'none' && (ACTIVITY_VERBS.has(key) || verb.form.startsWith('past'))
-}
-
-/** "буде вдома" and "буде їхати" are said of a person; "буде дощ" and "буде зручно" are not. */
-function hasPersonalComplement(tokens: readonly BodyToken[], { start, end }: Clause): boolean {
-  const keys = tokens.slice(start, end).map((token) => token.key)
-  if (keys.some((key) => IMPERSONAL_MARKERS.has(key))) return false
-  return keys.some(
-    (key, offset) =>
-      PERSON_LOCATIONS.has(key) ||
-      getAdjectivePlural(key) !== null ||
-      readVerbForm(tokens, start + offset) === 'infinitive'
-  )
 }

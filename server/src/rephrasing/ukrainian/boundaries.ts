@@ -8,7 +8,13 @@ import {
   type BodyToken,
 } from '../tokens.ts'
 import { splitClauses } from './clauses.ts'
-import { COORDINATORS, isRequestMarker, JUSSIVE_MARKERS, QUESTION_WORDS } from './function-words.ts'
+import {
+  COORDINATORS,
+  isInvariableWord,
+  isRequestMarker,
+  JUSSIVE_MARKERS,
+  QUESTION_WORDS,
+} from './function-words.ts'
 import { classifyMood } from './mood.ts'
 import { createNounMention } from './noun-mentions.ts'
 
@@ -18,6 +24,7 @@ const TELL_VERBS = createWordSet('скажи скажіть передай пе�
 const COMPLEMENTIZERS = createWordSet('що шо')
 /** Negated, these reassure the recipient even when another person was just mentioned. */
 const WORRY_VERBS = createWordSet('хвилюється переживає турбується нервує чекає')
+const PERSONAL_REFLEXIVE_VERB = /^(?:спус|підніма|збира|[во]дяг|повер|подив|готу|прокида)/
 
 /** Matches the start of a further speech act: "і спитай чи…", "і що…", "хай…". */
 export function matchBoundary(
@@ -92,8 +99,12 @@ function hasThirdPartySubject(tokens: readonly BodyToken[], markerIndex: number)
   const isReassurance =
     getKey(tokens, markerIndex + 1) === 'не' && WORRY_VERBS.has(getKey(tokens, markerIndex + 2))
   if (isReassurance || tokens[markerIndex + 1]?.isRecipient) return false
+  // Most reflexive verbs can be said of a thing too: "файл великий хай качається".
+  const verb = getKey(tokens, skipWhile(tokens, markerIndex + 1, isInvariableWord))
+  const canDescribeThing = verb.endsWith('ться') && !PERSONAL_REFLEXIVE_VERB.test(verb)
   const start = Math.max(0, markerIndex - MAX_SCAN_LENGTH)
-  return tokens
-    .slice(start, markerIndex)
-    .some((_token, offset) => createNounMention(tokens, start + offset)?.isSalient)
+  return tokens.slice(start, markerIndex).some((_token, offset) => {
+    const noun = createNounMention(tokens, start + offset)
+    return noun !== null && (noun.isSalient || canDescribeThing)
+  })
 }

@@ -15,7 +15,8 @@ import {
   isPreposition,
   NOMINATIVE_PRONOUNS,
 } from './function-words.ts'
-import { createNounMention, followsPreposition } from './noun-mentions.ts'
+import { followsPreposition } from './noun-context.ts'
+import { createNounMention } from './noun-mentions.ts'
 import { lookUpNoun, readNominal } from './nouns.ts'
 import { describePronoun } from './pronouns.ts'
 import { analyzeVerb, getVerbForm } from './verbs.ts'
@@ -56,7 +57,7 @@ export function splitClauses(tokens: readonly BodyToken[]): Clause[] {
     const startsClause = isConnector
       ? hasContent
       : (hasFiniteVerb && form !== null && form !== 'infinitive') ||
-        (NOMINATIVE_PRONOUNS.has(token.key) && hasOwnSubject(clause, token))
+        (NOMINATIVE_PRONOUNS.has(token.key) && hasOwnSubject(clause, token, index))
     if (startsClause) {
       clause = createClause(index)
       clauses.push(clause)
@@ -79,6 +80,12 @@ export function readVerbForm(tokens: readonly BodyToken[], index: number): VerbF
   if (form === null || hasNameCapital(tokens, index) || lookUpNoun(key).length > 0) return null
   // A name that starts a sentence can have the ending of a verb: "Броніслав".
   if (tokens[index]?.isCapitalized && form.startsWith('past') && !analyzeVerb(key)) return null
+  // Beside a finite verb "мала" is a girl: "що робить мала".
+  if (
+    key === 'мала' &&
+    [-1, 1].some((offset) => getVerbForm(getKey(tokens, index + offset)) === 'thirdSingular')
+  )
+    return null
   if (key !== 'може') return isInvariableWord(key) ? null : form
   // Before a finite verb "може" means "perhaps".
   const nextForm = getVerbForm(getKey(tokens, index + 1))
@@ -93,6 +100,14 @@ export function hasPreverbalSubject(
   return tokens
     .slice(start, verb?.index)
     .some((_token, offset) => readSubject(tokens, start + offset, null) !== 'none')
+}
+
+/**
+ * True when no conjunction or punctuation precedes the verb of `clause`. Its subject can then be
+ * the speaker, or the last noun of the previous clause: "хай виходить таксі чекає".
+ */
+export function isRunOnClause({ start, verb }: Clause): boolean {
+  return start > 0 && verb?.index === start
 }
 
 function createClause(start: number): Clause {
@@ -115,9 +130,12 @@ function isClauseConnector(tokens: readonly BodyToken[], index: number): boolean
 }
 
 /** A third-person pronoun can follow its verb ("чи зможе вона"); "я" after a verb starts a clause. */
-function hasOwnSubject(clause: Clause, pronoun: BodyToken): boolean {
+function hasOwnSubject(clause: Clause, pronoun: BodyToken, index: number): boolean {
   if (clause.subject === 'recipient' || clause.subject === 'other') return true
-  return clause.verb !== null && !POSTVERBAL_PRONOUNS.has(pronoun.key)
+  if (!clause.verb) return false
+  // In "перенести диван він важкий" an object separates the pronoun from the verb.
+  const followsObject = !pronoun.isRecipient && index > clause.verb.index + 1
+  return followsObject || !POSTVERBAL_PRONOUNS.has(pronoun.key)
 }
 
 function readSubject(

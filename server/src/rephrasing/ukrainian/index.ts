@@ -1,9 +1,10 @@
 import type { Segment } from '../segments.ts'
-import type { BodyToken } from '../tokens.ts'
+import { getKey, type BodyToken } from '../tokens.ts'
 import type { LanguageRules, Recipient } from '../types.ts'
 import { convertPredicates, findRecipientClauses } from './agreement.ts'
 import { matchBoundary } from './boundaries.ts'
 import { splitClauses } from './clauses.ts'
+import { JUSSIVE_MARKERS } from './function-words.ts'
 import { listMentions } from './mentions.ts'
 import { classifyMood } from './mood.ts'
 import { describeRecipient } from './people.ts'
@@ -37,8 +38,14 @@ function convertSegment({ mood, tokens }: Segment, recipient: Recipient): BodyTo
   const imperativeClauseSet = new Set(imperativeClauses)
   const otherClauses = recipientClauses.filter((clause) => !imperativeClauseSet.has(clause))
   const agreedTokens = convertPredicates(tokens, otherClauses, isPlural)
-  const request =
-    convertRequest(agreedTokens, imperativeClauses, isPlural) ??
-    addRequestFrame(convertPredicates(agreedTokens, imperativeClauses, isPlural))
-  return convertPronouns(request, isPlural)
+  const request = convertRequest(agreedTokens, imperativeClauses, isPlural)
+  if (request) return convertPronouns(request, isPlural)
+
+  // "хай" takes no verb in the second person, so such a request stays as spoken.
+  const hasRecipientSubject = imperativeClauses.length > 0 || clauses[0]?.subject === 'recipient'
+  if (hasRecipientSubject && JUSSIVE_MARKERS.has(getKey(tokens, 0))) return tokens
+  return convertPronouns(
+    addRequestFrame(convertPredicates(agreedTokens, imperativeClauses, isPlural)),
+    isPlural
+  )
 }

@@ -29,6 +29,11 @@ export function classifyMood(
   return isRequest(tokens.slice(index, index + MAX_SCAN_LENGTH), frame) ? 'request' : 'statement'
 }
 
+/** In "перевірити чи зачинені двері" the question is the verb's object. */
+export function takesQuestion(verb: string): boolean {
+  return /^(?:перевір|подив|глян|дізна|спита|запита|уточн|сказа|написа|повідом)/.test(verb)
+}
+
 function isRequest(tokens: readonly BodyToken[], frame: ReportingFrame): boolean {
   const opener = getKey(tokens, 0)
   if (JUSSIVE_MARKERS.has(opener)) {
@@ -65,9 +70,4 @@ function hasPreverbalPredicate(tokens: readonly BodyToken[], clause: Clause): bo
     hasPreverbalSubject(tokens, clause) ||
     tokens.slice(0, clause.verb?.index).some(({ key }) => getAdjectivePlural(key) !== null)
   )
-}
-
-/** In "перевірити чи зачинені двері" the question is the verb's object. */
-function takesQuestion(infinitive: string): boolean {
-  return /^(?:перевір|подив|глян|дізна|спита|запита|уточн|сказа|написа|повідом)/.test(infinitive)
 }

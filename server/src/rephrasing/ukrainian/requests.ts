@@ -7,14 +7,17 @@ import {
   type BodyToken,
 } from '../tokens.ts'
 import type { Recipient } from '../types.ts'
+import { hasPersonalComplement } from './agreement.ts'
 import { hasPreverbalSubject, readVerbForm, type Clause } from './clauses.ts'
 import type { VerbForm } from './conjugation.ts'
 import {
+  COORDINATORS,
   isRequestMarker,
   JUSSIVE_MARKERS,
   NOMINATIVE_PRONOUNS,
   PURPOSE_MARKERS,
 } from './function-words.ts'
+import { takesQuestion } from './mood.ts'
 import { addressesRecipient } from './pronouns.ts'
 import { analyzeVerb, getImperative } from './verbs.ts'
 
@@ -22,10 +25,14 @@ import { analyzeVerb, getImperative } from './verbs.ts'
 const INTRANSITIVE_VERB = /^(?:бу[влд]|працю|сто[яї]|леж|прийш|прийд|приїх|приїд|пройш|пройд)/
 /** With these verbs "хай" makes a wish. */
 const WISH_VERBS = createWordSet('щастить пощастить живе береже')
+/** After "хай", the omitted subject of these verbs is as likely a thing: "суп на плиті хай постоїть". */
+const PROCESS_VERB =
+  /^(?:по|до|ви|від|про|під|о|за|на|роз)?(?:стоїть|лежить|висить|сохне|кипить|горить|холоне|стигне|мокне|тане|працює|підходить|(?:вари|пече|гріє|заряди|заряджає|морози|морожує|вітри|вітрює|пере|лиши|лишає)ться)$/
 
 /**
  * Returns the clauses of a request that become imperatives: the first, and those coordinated with
- * it. There are none when the first clause has a subject other than the recipient.
+ * it. There are none when the first clause has a subject other than the recipient, or when the last
+ * can also be a statement: "щоб відкрив двері забув ключі".
  */
 export function findImperativeClauses(
   tokens: readonly BodyToken[],
@@ -40,7 +47,8 @@ export function findImperativeClauses(
     const hasRequestForm = verb !== null && forms.includes(verb.form)
     // A comma closes a subordinate clause, so the request resumes after it.
     if (getKey(tokens, start) === ',' && getKey(tokens, start + 1) === 'і') isAmbiguous = false
-    if (opener !== '' && (start > 0 || !isRequestMarker(opener))) {
+    const isSubordinate = opener !== '' && (start > 0 || !isRequestMarker(opener))
+    if (isSubordinate || isEmbeddedQuestion(tokens, clause, imperativeClauses.at(-1))) {
       // In "яку взяв і не віддав" the last verb may belong to either clause.
       isAmbiguous ||= hasRequestForm && start > 0
     } else if (hasOtherSubject(tokens, clause)) {
@@ -53,7 +61,9 @@ export function findImperativeClauses(
       isAmbiguous = verb.form === 'infinitive' && countInfinitives(tokens, clause) > 1
     }
   }
-  return imperativeClauses
+  // A list of requests has a coordinator before its last item.
+  const lastClause = imperativeClauses.slice(1).at(-1)
+  return lastClause && !COORDINATORS.has(getFirstWord(tokens, lastClause)) ? [] : imperativeClauses
 }
 
 /**
@@ -99,11 +109,29 @@ function listRequestForms(opener: string, { gender, isPlural }: Recipient): Verb
   return forms
 }
 
+function isEmbeddedQuestion(
+  tokens: readonly BodyToken[],
+  clause: Clause,
+  mainClause: Clause | undefined
+): boolean {
+  return (
+    getFirstWord(tokens, clause) === 'чи' &&
+    takesQuestion(getKey(tokens, mainClause?.verb?.index ?? -1))
+  )
+}
+
+function getFirstWord(tokens: readonly BodyToken[], { start }: Clause): string {
+  return getKey(tokens, getKey(tokens, start) === ',' ? start + 1 : start)
+}
+
 function hasOtherSubject(tokens: readonly BodyToken[], clause: Clause): boolean {
   const { subject, verb } = clause
   if (!verb || subject === 'other') return subject === 'other'
   const key = getKey(tokens, verb.index)
   if (WISH_VERBS.has(key)) return true
+  if (subject === 'recipient') return false
+  if (PROCESS_VERB.test(key) || (key === 'буде' && !hasPersonalComplement(tokens, clause)))
+    return true
   if (subject !== 'possible' || verb.form === 'infinitive') return false
   return INTRANSITIVE_VERB.test(key) || (/с[яь]$/.test(key) && hasPreverbalSubject(tokens, clause))
 }

@@ -43,3 +43,12 @@ describe('each speech act of a body is converted', () => {
     expect(rephraseCommand(transcript, 'en')).toBe(expected)
   })
 })
+
+describe('a coordinated "not" is converted only in the request itself', () => {
+  it.each([
+    ['Tell Mike to bring his passport and not lose it', "Bring your passport and don't lose it"],
+    ['Tell Mike to try to relax and not think about it', 'Try to relax and not think about it'],
+  ])('%s', (transcript, expected) => {
+    expect(rephraseCommand(transcript, 'en')).toBe(expected)
+  })
+})

@@ -107,3 +107,86 @@ describe('direct speech keeps its words', () => {
     expect(rephraseCommand(transcript, 'en')).toBe(expected)
   })
 })
+
+describe('any noun for a person or an animal is an antecedent', () => {
+  it.each([
+    [
+      "Tell Dad the hamster escaped and he's under the couch",
+      "The hamster escaped and he's under the couch",
+    ],
+    ['Tell Dad a cop pulled me over but he let me go', 'A cop pulled me over but he let me go'],
+    [
+      "Tell Dad someone called and he didn't leave a name",
+      "Someone called and he didn't leave a name",
+    ],
+    ['Tell Dad the little one is sick he has a fever', 'The little one is sick he has a fever'],
+  ])('%s', (transcript, expected) => {
+    expect(rephraseCommand(transcript, 'en')).toBe(expected)
+  })
+})
+
+describe('a capital makes a common word a name', () => {
+  it.each([
+    ['Tell Mom I walked Pepper and she was great', 'I walked Pepper and she was great'],
+    ["Tell Mom Shadow is hiding and I can't find her", "Shadow is hiding and I can't find her"],
+    [
+      "Tell Mom I'm going to Target and I'll call her after",
+      "I'm going to Target and I'll call you after",
+    ],
+  ])('%s', (transcript, expected) => {
+    expect(rephraseCommand(transcript, 'en')).toBe(expected)
+  })
+})
+
+describe('a pronoun in a later clause can refer to the first subject', () => {
+  it.each([
+    ['Tell Anna Kate is upset go talk to her', 'Kate is upset go talk to her'],
+    ['Tell Anna Kate called call her back', 'Kate called call her back'],
+    [
+      "Tell Anna Kate and I had a fight and I'm not calling her anymore",
+      "Kate and I had a fight and I'm not calling her anymore",
+    ],
+  ])('%s', (transcript, expected) => {
+    expect(rephraseCommand(transcript, 'en')).toBe(expected)
+  })
+})
+
+describe('a dictated event that the recipient would know of is about someone else', () => {
+  it.each([
+    ['Text Mom I dropped her off', 'I dropped her off'],
+    ["Text Mom I'm with her now", "I'm with her now"],
+    ['Text Mom I sent her the photos', 'I sent you the photos'],
+  ])('%s', (transcript, expected) => {
+    expect(rephraseCommand(transcript, 'en')).toBe(expected)
+  })
+})
+
+describe('"her" is possessive when the verb has another complement', () => {
+  it.each([
+    ['Tell Anna I hope her back feels better', 'I hope your back feels better'],
+    ['Tell Anna I gave her flowers to the nurse', 'I gave your flowers to the nurse'],
+  ])('%s', (transcript, expected) => {
+    expect(rephraseCommand(transcript, 'en')).toBe(expected)
+  })
+})
+
+describe('a predicate noun or a greeting is no antecedent', () => {
+  it.each([
+    ["Tell Mom she's the best mom and I love her", "You're the best mom and I love you"],
+    ["Tell Mom I'm an idiot and I miss her", "I'm an idiot and I miss you"],
+    ['Tell Mom I said Happy Birthday and I love her', 'I said Happy Birthday and I love you'],
+  ])('%s', (transcript, expected) => {
+    expect(rephraseCommand(transcript, 'en')).toBe(expected)
+  })
+})
+
+describe('the object of an imperative is not the recipient', () => {
+  it.each([
+    [
+      'Tell Mike the new hire starts today show him around',
+      'The new hire starts today show him around',
+    ],
+  ])('%s', (transcript, expected) => {
+    expect(rephraseCommand(transcript, 'en')).toBe(expected)
+  })
+})

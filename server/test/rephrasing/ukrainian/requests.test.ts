@@ -95,3 +95,46 @@ describe('each speech act of a body is converted', () => {
     expect(rephraseCommand(transcript, 'uk')).toBe(expected)
   })
 })
+
+describe('a run-on clause that can be a statement does not become an imperative', () => {
+  it.each([
+    ['Скажи Андрію щоб відкрив двері забув ключі', 'Прошу, щоб відкрив двері забув ключі'],
+    ['Скажи Олі щоб не чекала, поїхала на таксі', 'Прошу, щоб не чекала, поїхала на таксі'],
+    ['Скажи Андрію хай виходить таксі чекає', 'Хай виходить таксі чекає'],
+    [
+      'Скажи Андрію щоб купив хліб забрав пошту і виніс сміття',
+      'Купи хліб забери пошту і винеси сміття',
+    ],
+  ])('%s', (transcript, expected) => {
+    expect(rephraseCommand(transcript, 'uk')).toBe(expected)
+  })
+})
+
+describe('"хай" that is said of a thing stays as spoken', () => {
+  it.each([
+    ['Скажи мамі що суп на плиті хай постоїть', 'Суп на плиті хай постоїть'],
+    ['Скажи мамі що білизна на балконі хай сохне', 'Білизна на балконі хай сохне'],
+    ['Скажи мамі що файл великий хай качається', 'Файл великий хай качається'],
+    ['Скажи мамі що хай буде синя', 'Хай буде синя'],
+  ])('%s', (transcript, expected) => {
+    expect(rephraseCommand(transcript, 'uk')).toBe(expected)
+  })
+})
+
+describe('"хай" with an unknown verb stays as spoken', () => {
+  it.each([['Скажи Олегу хай він задеплоїть сервер', 'Хай він задеплоїть сервер']])(
+    '%s',
+    (transcript, expected) => {
+      expect(rephraseCommand(transcript, 'uk')).toBe(expected)
+    }
+  )
+})
+
+describe('a clause inside a request keeps its own verb and subject', () => {
+  it.each([
+    ['Скажи татові щоб перевірив чи закипів чайник', 'Перевір чи закипів чайник'],
+    ['Скажи татові щоб дав котові їсти він голодний', 'Дай котові їсти він голодний'],
+  ])('%s', (transcript, expected) => {
+    expect(rephraseCommand(transcript, 'uk')).toBe(expected)
+  })
+})

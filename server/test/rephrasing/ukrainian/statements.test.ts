@@ -141,3 +141,98 @@ describe('direct speech keeps its words', () => {
     expect(rephraseCommand(transcript, 'uk')).toBe(expected)
   })
 })
+
+describe('an unlisted noun or an adjective can denote a person', () => {
+  it.each([
+    [
+      'Скажи татові що я бачив провідника і спитав його про білизну',
+      'Я бачив провідника і спитав його про білизну',
+    ],
+    [
+      'Скажи татові що сторож приїде завтра треба йому заплатити',
+      'Сторож приїде завтра треба йому заплатити',
+    ],
+    [
+      'Скажи татові що старший отримав двійку я його насварила',
+      'Старший отримав двійку я його насварила',
+    ],
+    ['Скажи татові що я їду до Арсена він захворів', 'Я їду до Арсена він захворів'],
+  ])('%s', (transcript, expected) => {
+    expect(rephraseCommand(transcript, 'uk')).toBe(expected)
+  })
+})
+
+describe('a masculine name of a profession can denote a woman', () => {
+  it.each([
+    ['Скажи мамі що дзвонила лікар вона перенесла прийом', 'Дзвонила лікар вона перенесла прийом'],
+  ])('%s', (transcript, expected) => {
+    expect(rephraseCommand(transcript, 'uk')).toBe(expected)
+  })
+})
+
+describe('a neuter noun is an antecedent of "його"', () => {
+  it.each([
+    ['Скажи татові що молоко скисло я його вилив', 'Молоко скисло я його вилив'],
+    ['Скажи татові що авто в сервісі заберу його завтра', 'Авто в сервісі заберу його завтра'],
+    ['Скажи татові що таксі чекає на нього внизу', 'Таксі чекає на тебе внизу'],
+  ])('%s', (transcript, expected) => {
+    expect(rephraseCommand(transcript, 'uk')).toBe(expected)
+  })
+})
+
+describe('a noun in an oblique case is an antecedent', () => {
+  it.each([
+    [
+      'Скажи мамі що я в аптеці вона зачиняється о восьмій',
+      'Я в аптеці вона зачиняється о восьмій',
+    ],
+    ['Скажи мамі що нема води її дадуть ввечері', 'Нема води її дадуть ввечері'],
+    ['Скажи мамі що не купив гречки її не було', 'Не купив гречки її не було'],
+    ['Скажи мамі що я на роботі і чекаю її', 'Я на роботі і чекаю тебе'],
+  ])('%s', (transcript, expected) => {
+    expect(rephraseCommand(transcript, 'uk')).toBe(expected)
+  })
+})
+
+describe('a pronoun in a later clause can refer to the first subject', () => {
+  it.each([
+    ['Скажи мамі що Катя в лікарні її забрала швидка', 'Катя в лікарні її забрала швидка'],
+    ['Скажи мамі що Катя захворіла їй треба ліки', 'Катя захворіла їй треба ліки'],
+    [
+      'Скажи мамі що ми з Катею посварились і я їй не дзвоню',
+      'Ми з Катею посварились і я їй не дзвоню',
+    ],
+    ['Скажи мамі що ми з Катею заїдемо до неї', 'Ми з Катею заїдемо до тебе'],
+  ])('%s', (transcript, expected) => {
+    expect(rephraseCommand(transcript, 'uk')).toBe(expected)
+  })
+})
+
+describe('the verb of a run-on clause keeps its person', () => {
+  it.each([
+    [
+      'Скажи Ігорю що він може не приходити нарада скасовується',
+      'Ти можеш не приходити нарада скасовується',
+    ],
+  ])('%s', (transcript, expected) => {
+    expect(rephraseCommand(transcript, 'uk')).toBe(expected)
+  })
+})
+
+describe('an ending that has several readings keeps the pronoun', () => {
+  it.each([
+    ['Скажи мамі що я зварила каші її треба розігріти', 'Я зварила каші її треба розігріти'],
+    ['Скажи татові що дах протікає треба його латати', 'Дах протікає треба його латати'],
+  ])('%s', (transcript, expected) => {
+    expect(rephraseCommand(transcript, 'uk')).toBe(expected)
+  })
+})
+
+describe('a predicate noun is no antecedent', () => {
+  it.each([['Скажи Олі що вона красуня і я на неї чекаю', 'Ти красуня і я на тебе чекаю']])(
+    '%s',
+    (transcript, expected) => {
+      expect(rephraseCommand(transcript, 'uk')).toBe(expected)
+    }
+  )
+})
