@@ -25,6 +25,14 @@ function defineState(name, phrases, textKey, { launch, values, interact } = {}) 
 
 export const confirmStates = [
   defineState('message', TELL_ANNA, 'confirm.message.useExact'),
+  {
+    name: 'confirm-basic-parsing',
+    async open({ app, page, t, language }) {
+      await page.route('**/parse', (route) => route.abort())
+      await app.speak(textAnnaOn('Viber')[language])
+      await expect(page.getByText(t('confirm.basicParsing'))).toBeVisible()
+    },
+  },
   defineState(
     'message-empty',
     { en: 'Text Dad', uk: 'Напиши Ользі' },

@@ -11,6 +11,9 @@ import { describeRelation, getTargetLabel } from './labels'
 import { PersonSummary, type PersonSummaryProps } from './person-summary'
 import { useCommandDetails, useConfirmationContext } from './use-confirmation'
 
+/** Separates a label from its number, and leaves no trailing mark when the number wraps. */
+const EN_SPACE = '\u2002'
+
 interface CandidateListProps {
   candidates: Candidate[]
   onChoose(person: Person): void
@@ -64,7 +67,7 @@ const CandidateRow = memo(function CandidateRow(props: CandidateRowProps): React
   const { person, relation, target, expectedKind, region, onChoose } = props
   const { t } = useTranslation()
   const targetCaption = target
-    ? `${getTargetLabel(target, t)} · ${preventLineBreaks(formatTarget(target, region))}`
+    ? getTargetLabel(target, t) + EN_SPACE + preventLineBreaks(formatTarget(target, region))
     : t(`confirm.chooser.noTarget.${expectedKind}`)
   return (
     <ChoiceRow

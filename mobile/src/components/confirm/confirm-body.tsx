@@ -32,7 +32,7 @@ export function ConfirmBody({ footer, children }: ConfirmBodyProps): ReactNode {
         </View>
         {children}
       </FormScrollView>
-      {footer && <View className="gap-2 px-4 pb-3 pt-2">{footer}</View>}
+      {footer && <View className="gap-2 border-t border-border px-4 py-3">{footer}</View>}
     </>
   )
 }

@@ -11,9 +11,8 @@ import { useAllowance } from '@/lib/use-allowance'
 import { useListeningState } from '@/lib/use-listening-state'
 import { useRuntime } from '@/lib/use-runtime'
 import { IdleCards } from './idle-cards'
-import { IdleContent } from './idle-content'
 import { OrbControls } from './orb-controls'
-import { TranscriptView } from './transcript-view'
+import { TranscriptArea } from './transcript-area'
 import { TypeInsteadButton } from './type-instead-button'
 import { TypingForm } from './typing-form'
 
@@ -46,14 +45,9 @@ function SpeakContent(): ReactNode {
       </>
     )
   }
-  const isIdle = orb.status === 'idle' || orb.status === 'requesting-permission'
   return (
     <>
-      {isIdle ? (
-        <IdleContent hasCommandsLeft={hasCommandsLeft} />
-      ) : (
-        <TranscriptView isMuted={orb.status === 'error'} />
-      )}
+      <TranscriptArea status={orb.status} hasCommandsLeft={hasCommandsLeft} />
       <OrbControls orb={orb} hasCommandsLeft={hasCommandsLeft} />
       <AdBannerSlot />
     </>

@@ -1,14 +1,19 @@
+import type { Transcript } from '@sayso/core/listening'
 import { memo, useMemo, useRef, type ReactNode } from 'react'
 import { ScrollView, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native'
 import { Text } from '@/components/ui/text'
 import { splitParagraphs, type Paragraph } from '@/lib/split-paragraphs'
-import { useListeningState } from '@/lib/use-listening-state'
 
 /** Within this distance of the end, the view follows new words. */
 const FOLLOW_THRESHOLD = 24
 
-export function TranscriptView({ isMuted }: { isMuted: boolean }): ReactNode {
-  const transcript = useListeningState('transcript')
+export function TranscriptView({
+  transcript,
+  isMuted,
+}: {
+  transcript: Transcript
+  isMuted: boolean
+}): ReactNode {
   const paragraphs = useMemo(() => splitParagraphs(transcript), [transcript])
   const scrollViewRef = useRef<ScrollView>(null)
   const scrollStateRef = useRef({ offset: 0, isFollowing: true })
