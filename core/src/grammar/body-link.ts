@@ -100,7 +100,8 @@ function matchChannelAfterName(
 ): Match<Features> | null {
   const { words, lexicon } = utterance
   const channel = matchChannel(utterance, start, features)
-  if (!channel || !lexicon.ambiguousChannels.has(words, start)) return channel
+  if (!channel || lexicon.ambiguousChannels.match(words, start)?.value !== 'anywhere')
+    return channel
   const isChannel =
     lexicon.fillers.skip(words, channel.end) === words.length ||
     isCapitalized(utterance, channel.end - 1) ||

@@ -32,7 +32,8 @@ export function listCallParses(utterance: Utterance, head: CommandHead): Command
     ? []
     : nameEnds.filter((end) => end > bestEnd && findSuffixEnd(end) === words.length).slice(0, 2)
   const shorterEnds = nameEnds.filter(
-    (end) => end < bestEnd && lexicon.nameConnectors.has(words, end)
+    (end) =>
+      end < bestEnd && (lexicon.nameConnectors.has(words, end) || hasPauseBefore(utterance, end))
   )
   const otherNames = [...longerEnds, ...shorterEnds]
     .filter(

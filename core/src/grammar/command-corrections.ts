@@ -6,8 +6,8 @@ import { matchChannel } from './modifiers.ts'
 import { findNameEnd } from './name-boundary.ts'
 import { hasAnyPhrase } from './phrase-table.ts'
 import { canStartName, findFixedNameEnd, findVerbComplement, MAX_NAME_WORDS } from './recipient.ts'
-import { findIndexInRange, hasPauseBefore, type Utterance, type Word } from './utterance.ts'
-import { isCapitalized, isPersonWord, isPredicateStart, skipPersonWords } from './word-classes.ts'
+import { findIndexInRange, type Utterance, type Word } from './utterance.ts'
+import { isCapitalized, isPersonWord, isPredicateStart } from './word-classes.ts'
 
 /**
  * Applies the first correction of the verb, the recipient or the channel, and returns the words
@@ -20,31 +20,27 @@ export function applyCommandCorrection(utterance: Utterance, head: CommandHead):
     : correctCall(utterance, head)
 }
 
-/** Returns "call Dad" for "don't call Mom, call Dad". Returns any other utterance unchanged. */
-export function removeNegatedCommand(utterance: Utterance): Utterance {
+/** Returns the command at `index`, with `previousName` in place of a pronoun or a missing name. */
+export function restartCommand(
+  utterance: Utterance,
+  index: number,
+  previousName: Word[]
+): Word[] | null {
   const { words, lexicon } = utterance
-  const negationStart = lexicon.correctionMarkers.skip(words, lexicon.preambles.skip(words, 0))
-  const negation = lexicon.callCancellations.match(words, negationStart)
-  const head = negation?.value === 'negation' ? matchCommandHead(utterance, negation.end) : null
-  if (!head) return utterance
-
-  const lastIndex = Math.min(skipPersonWords(utterance, head.end), head.end + MAX_NAME_WORDS)
-  const nameEnd = findIndexInRange(
-    head.end + 1,
-    lastIndex + 1,
-    (index) => matchCommandHead(utterance, index) !== null
-  )
-  if (nameEnd === null) return utterance
-  // The negation covers both verbs in "don't let Mom call Dad" and "don't call Mom and text Dad".
-  const takesVerbPhrase = head.verb.needsObject ?? head.features.verbClass !== undefined
-  const isNegatedToo =
-    lexicon.verbConnectors.has(words, nameEnd) ||
-    (takesVerbPhrase && !hasPauseBefore(utterance, nameEnd))
-  if (isNegatedToo) return utterance
-  return {
-    ...utterance,
-    words: restartCommand(utterance, nameEnd, words.slice(head.end, nameEnd)) ?? words,
+  const cancellation = lexicon.callCancellations.match(words, index)
+  const start = cancellation?.value === 'withdrawal' ? cancellation.end : index
+  const head = matchCommandHead(utterance, start)
+  if (!head) return null
+  const pronoun = lexicon.recipientPronouns.match(words, head.end)
+  const omitsName = !cancellation && lexicon.callClosings.skip(words, head.end) === words.length
+  if (pronoun || omitsName) {
+    return [
+      ...words.slice(start, head.end),
+      ...previousName,
+      ...words.slice(pronoun?.end ?? words.length),
+    ]
   }
+  return canStartName(utterance, head) ? words.slice(start) : null
 }
 
 function correctCall(utterance: Utterance, head: CommandHead): Word[] | null {
@@ -124,25 +120,6 @@ function isBareAppCorrection(
       app.value.messenger !== 'signal' ||
       matchBodyLink(utterance, app.end, head.features).isExplicit)
   )
-}
-
-/** Returns the command at `index`, with `previousName` in place of a pronoun or a missing name. */
-function restartCommand(utterance: Utterance, index: number, previousName: Word[]): Word[] | null {
-  const { words, lexicon } = utterance
-  const cancellation = lexicon.callCancellations.match(words, index)
-  const start = cancellation?.value === 'withdrawal' ? cancellation.end : index
-  const head = matchCommandHead(utterance, start)
-  if (!head) return null
-  const pronoun = lexicon.recipientPronouns.match(words, head.end)
-  const omitsName = !cancellation && lexicon.callClosings.skip(words, head.end) === words.length
-  if (pronoun || omitsName) {
-    return [
-      ...words.slice(start, head.end),
-      ...previousName,
-      ...words.slice(pronoun?.end ?? words.length),
-    ]
-  }
-  return canStartName(utterance, head) ? words.slice(start) : null
 }
 
 function repeatsName(utterance: Utterance, head: CommandHead, marker: CorrectionMarker): boolean {

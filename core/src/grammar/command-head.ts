@@ -1,7 +1,7 @@
 import type { Features, Verb } from './lexicon/types.ts'
 import { matchChannel, matchObject } from './modifiers.ts'
 import type { Match } from './phrase-table.ts'
-import type { Utterance } from './utterance.ts'
+import { hasPauseBefore, type Utterance } from './utterance.ts'
 import { isPersonWord, skipPersonWords } from './word-classes.ts'
 
 /** Everything before the recipient's name: "could you send a text on Viber to my". */
@@ -32,13 +32,17 @@ export function matchCommandHead(utterance: Utterance, start: number): CommandHe
   return { ...head, end: lexicon.determiners.skip(words, prepositionEnd) }
 }
 
-function skipPreambles({ words, lexicon }: Utterance, start: number): number {
-  let index = start
+function skipPreambles(utterance: Utterance, start: number): number {
+  const { words, lexicon } = utterance
+  // Only a pause tells "no, call Dad" from "no call today".
+  const markerEnd = lexicon.correctionMarkers.skip(words, start)
+  let index = hasPauseBefore(utterance, markerEnd) ? markerEnd : start
   for (;;) {
     const preambleEnd = lexicon.preambles.match(words, index)?.end ?? index
-    // A verb can begin with a preamble: "try calling".
+    // "Try" is a preamble in "try text Mom", and starts the verb in "try calling Mom" and "try Mom".
     const verbEnd = lexicon.verbs.match(words, index)?.end ?? index
-    if (preambleEnd <= verbEnd) return index
+    const precedesVerb = preambleEnd > index && lexicon.verbs.has(words, preambleEnd)
+    if (preambleEnd <= verbEnd && !precedesVerb) return index
     index = preambleEnd
   }
 }

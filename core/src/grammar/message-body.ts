@@ -18,7 +18,10 @@ export function buildMessageBody(
   span: Span,
   spokenSpan = span
 ): MessageBody | null {
-  const { verbClass = 'send', introducer = 'none', impliedText } = features
+  const { verbClass = 'send', introducer = 'none' } = features
+  // After "saying" or a colon, the speaker dictates the whole message.
+  const isDictated = introducer === 'quotative' || introducer === 'quotation'
+  const impliedText = isDictated ? undefined : features.impliedText
   const words = utterance.words.slice(span.start, span.end)
   if (words.length === 0) {
     const text = impliedText ?? findPunctuationBody(utterance)

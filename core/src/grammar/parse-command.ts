@@ -3,11 +3,12 @@ import { parseBodyFirstCommand, parseTrailingCommand } from './body-first-comman
 import { matchBodyLink } from './body-link.ts'
 import { buildCallParse, listCallParses } from './call-command.ts'
 import { isCancelled } from './cancellation.ts'
-import { applyCommandCorrection, removeNegatedCommand } from './command-corrections.ts'
+import { applyCommandCorrection } from './command-corrections.ts'
 import { matchCommandHead, type CommandHead } from './command-head.ts'
 import { CONFIDENCE } from './confidence.ts'
 import { buildMessageParse, listMessageParses } from './message-command.ts'
 import { findNameEnd } from './name-boundary.ts'
+import { removeNegatedCommand } from './negated-command.ts'
 import {
   canStartName,
   findFixedNameEnd,

@@ -12,16 +12,25 @@ export const MAX_NAME_WORDS = 6
 /** Reorders "мамі подзвони" as "подзвони мамі". Returns any other utterance unchanged. */
 export function moveLeadingRecipient(utterance: Utterance): Utterance {
   const { words, lexicon } = utterance
-  const start = lexicon.preambles.skip(words, 0)
-  const name = words[start]
-  if (!name || !lexicon.dativePattern?.test(name.key)) return utterance
-  const verb = lexicon.verbs.match(words, start + 1)
+  const start = lexicon.determiners.skip(words, lexicon.preambles.skip(words, 0))
+  const isDativeName = (index: number): boolean =>
+    lexicon.dativePattern?.test(words[index]?.key ?? '') === true && isPersonWord(utterance, index)
+  if (!isDativeName(start)) return utterance
+  const end = isDativeName(start + 1) ? start + 2 : start + 1
+  const verb = lexicon.verbs.match(words, end)
   // A pause makes the name a form of address.
-  if (!verb || hasPauseBefore(utterance, start + 1) || !isPersonWord(utterance, start))
-    return utterance
+  if (!verb || hasPauseBefore(utterance, end)) return utterance
+  // "Мамі дзвонити пізно" is a statement.
+  const isStatement =
+    verb.value.features.action === 'call' &&
+    lexicon.commonWords.has(
+      words,
+      lexicon.callClosings.skip(words, lexicon.fillers.skip(words, verb.end))
+    )
+  if (isStatement) return utterance
   return {
     ...utterance,
-    words: [...words.slice(start + 1, verb.end), name, ...words.slice(verb.end)],
+    words: [...words.slice(end, verb.end), ...words.slice(start, end), ...words.slice(verb.end)],
   }
 }
 
@@ -130,8 +139,9 @@ function canStartMessageRecipient(utterance: Utterance, start: number): boolean 
   const { words, lexicon } = utterance
   if (words[start]?.kind === 'symbol') return false
   if (hasAnyPhrase(words, start, [lexicon.inanimateObjects, lexicon.linkers])) return false
-  if (lexicon.recipientPattern.test(words[start]?.key ?? '') || isCapitalized(utterance, start))
-    return true
+  if (isCapitalized(utterance, start)) return true
+  if (lexicon.sentenceOpeners.has(words, start)) return lexicon.ambiguousNames.has(words, start)
+  if (lexicon.recipientPattern.test(words[start]?.key ?? '')) return true
   // Recognisers often mishear a case ending, so the words around the name can vouch for it.
   const isMarked =
     lexicon.recipientPrepositions.has(words, start - 1) ||

@@ -48,6 +48,7 @@ describe('listCommandParses', () => {
     ['Call Gus work', { contactQuery: 'Gus work', numberLabel: null }],
     ['Call Mom and Dad', { contactQuery: 'Mom and Dad', hasIgnoredWords: false }],
     ['Call Gus from accounting', { contactQuery: 'Gus', hasIgnoredWords: true }],
+    ['Call Gus. Whatever.', { contactQuery: 'Gus', hasIgnoredWords: true }],
     ['Call my brother Gus', { contactQuery: 'Gus', hasIgnoredWords: true }],
   ])('offers another name boundary for %j', (transcript, expected) => {
     const alternatives = listCommandParses(transcript, 'en').slice(1)

@@ -54,6 +54,20 @@ it.each(['no ', 'six no ', 'on Viber ', 'please ', '5 ', '.', 'a', '\u0301', 'ðŸ
   }
 )
 
+it('keeps every word of exactText in spokenText', () => {
+  fc.assert(
+    fc.property(
+      commandStart,
+      createSentence(fc.constantFrom(...PLAIN_WORDS)),
+      language,
+      (start, rest, language) => {
+        const body = parseCommand(`${start} ${rest}`, language)?.body
+        expect(body?.spokenText ?? '').toContain(body?.exactText ?? '')
+      }
+    )
+  )
+})
+
 it('keeps command words inside a body', () => {
   fc.assert(
     fc.property(createSentence(fc.constantFrom(...PLAIN_WORDS)), (words) => {

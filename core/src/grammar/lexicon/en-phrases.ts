@@ -40,11 +40,11 @@ export const ENGLISH_PHRASES: CommandPhrases = {
     ['uh (oh|huh)', false],
   ]),
   preambles: createPhraseSet(
-    'hey|hi|hello|yo|good (morning|afternoon|evening)|excuse me|sorry|thanks|thank you',
+    'hey|hi|hello|yo|good (morning|afternoon|evening)|excuse me|listen|come on|you know what|sorry|thanks|thank you',
     'sayso|say so|siri|google|alexa|cortana|bixby|android|olly|assistant|computer',
     'ok|okay|alright|all right|right|so|well|yes|yeah|yep|sure|of course|oh|ah|er|hmm|like',
     'and|also|then|now|next|first|just|actually|anyway|maybe|wait|quick|quickly|real quick',
-    "immediately|urgently|i said|[i'd|i had|i] better|see if you can|use [my|the] phone (to|and)",
+    "immediately|urgently|i said|(i'd|i had|i) better|see if you can|use [my|the] phone (to|and)",
     'please|pls|plz|kindly|go [ahead] [and]|hurry [up] and|do me a (favor|favour) [and]',
     '(can|could|would|will) (you|u|ya) [possibly]|(can|could|may) (i|we)',
     '(would|do) you mind|(are you|would you be) able to|do you think you (can|could)',
@@ -53,19 +53,19 @@ export const ENGLISH_PHRASES: CommandPhrases = {
     "(i|we) [really|just] (want|wanted|need|would like|would love) [you|for you] to|(i'd|we'd) (like|love) [you|for you] to",
     "(i|we) (have to|got to|gotta|wanna|must|should)|i've (got to|gotta)|(need|want|have) to|gotta|wanna",
     "(i'm|i am|we're|we are) (going to|gonna|trying to|ready to)|[it's] time [for me] to",
-    "let's|let (me|us)|lemme|help me [to]|try [to|and]|(be|make) sure (to|you)"
+    "let's|let (me|us)|lemme|help [me] [to]|try [to|and]|(be|make) sure (to|you)"
   ),
   questionPreambles: createPhraseSet(
     "(can|could|would|will|may|do|are) (you|u|ya|i|we)|(is|would) it|how about|why don't"
   ),
   fillers: createPhraseSet(
     '(from|in) my (contacts|contact list|address book|phone book)',
-    'please|pls|plz|for (me|us)|[right] now|right away|straight away|immediately|at once',
+    'please|pls|plz|(for|from) (me|us)|[right] now|right away|straight away|immediately|at once',
     'real quick|quickly|asap|again|back|one more time|er|ah|hmm'
   ),
   nameFillers: createPhraseSet("what's (his|her) name|you know|like"),
   callClosings: createPhraseSet(
-    'thanks|thank you|up|instead|then|ok|okay|quick|directly|as soon as possible',
+    'thanks|thank you|up|instead|then|ok|okay|quick|directly|already|as soon as possible',
     "(will|would|can|could) you|if you (can|could|would|don't mind)",
     'on [the] (speaker|speakerphone|speaker phone)'
   ),
@@ -101,9 +101,13 @@ export const ENGLISH_PHRASES: CommandPhrases = {
       { features: { ...MESSAGE, ...features }, isUsuallyNoun: true },
     ]),
     ['i message', { features: { ...MESSAGE, messenger: 'messages' }, isUsuallyNoun: true }],
-    ['tell|inform|notify|warn|say to|(would|do) you mind telling', { features: TELL }],
+    [
+      'tell|inform|notify|warn|say to|pass (on|along) to|(would|do) you mind telling',
+      { features: TELL },
+    ],
     ['wish|alert', { features: TELL, isUsuallyNoun: true }],
     ['thank', { features: { ...TELL, impliedText: 'thanks' }, isUsuallyNoun: true }],
+    ['congratulate', { features: { ...TELL, impliedText: 'congratulations' } }],
     ['(apologize|apologise) to', { features: { ...TELL, impliedText: 'sorry' } }],
     ['ask|check with|find out from|(would|do) you mind asking', { features: ASK }],
     ['remind', { features: REMIND }],
@@ -140,7 +144,7 @@ export const ENGLISH_PHRASES: CommandPhrases = {
   ),
   indefiniteArticles: createPhraseSet('a|an|another'),
   objects: new PhraseTable([
-    ['[phone|telephone] call [started|going|placed]|phonecall|ring|buzz', CALL],
+    ['[phone|telephone] call [started|going|placed]|phonecall|ring|buzz|shout', CALL],
     ['(voice|audio) call', AUDIO_CALL],
     [
       `video (call|chat|conference|phone call)|videocall|videochat|${FACETIME_NAME} [video] [call|chat]`,
@@ -221,7 +225,7 @@ export const ENGLISH_PHRASES: CommandPhrases = {
     [`[to] remind ${PRONOUN}`, REMIND],
   ]),
   clauseLinkers: new PhraseTable<Features>([
-    ['say|write', QUOTATIVE],
+    ['say|write|this', QUOTATIVE],
     ['back|real quick', {}],
     ['quote|the following', QUOTATION],
     ['[to|and] ask|asking|(and|to) (see|find out)|and check', ASK],

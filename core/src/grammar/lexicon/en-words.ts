@@ -58,7 +58,7 @@ export const ENGLISH_WORDS: WordClasses = {
   ]),
   nameConnectors: createPhraseSet('(from|of) [the]'),
   ambiguousNames: createPhraseSet(
-    'will|may|hope|ping|buzz|april|june|august|happy|sunny|ted|ned|fred|jared|ahmed|mohammed'
+    'will|may|hope|ping|buzz|april|june|august|happy|merry|sunny|ted|ned|fred|jared|ahmed|mohammed'
   ),
   surnamePattern: /^(?:mc|o')\p{L}{3}|\p{L}{3}(?:sson|nson|ski|sky|stein|berg|enko|ez)$/u,
   connectives: createPhraseSet(CONNECTIVES),
@@ -127,7 +127,7 @@ export const ENGLISH_WORDS: WordClasses = {
     '(photo|picture|pic|video|link|file|document|group|channel|account|sticker|problem|detail)[s]',
     'status|online|active|available|work[s|ing]|in|up|back|go|get|not'
   ),
-  ambiguousChannels: createPhraseSet('with|in (signal|mail)|on mail'),
+  ambiguousChannels: new PhraseTable([['with|in (signal|mail)|on mail', 'anywhere']]),
   locativePrepositions: createPhraseSet('on|in'),
   valueWords: new PhraseTable([
     [

@@ -38,7 +38,7 @@ export interface CommandPhrases {
   questionPreambles: PhraseSet
   /** Politeness and urgency around the name. */
   fillers: PhraseSet
-  /** Said before a name while recalling it. */
+  /** Ignored between the verb and the name only, because they can start a body: "you know". */
   nameFillers: PhraseSet
   /** Ignored after a call, although they would be the body of a message: "thanks". */
   callClosings: PhraseSet
@@ -159,8 +159,8 @@ export interface WordClasses {
   appActivityVerbs: PhraseSet
   /** Words that a following "on Viber" completes: "photos", "available". */
   appContentWords: PhraseSet
-  /** Channel phrases that have another sense: "(wrong) with Viber", "in signal (range)". */
-  ambiguousChannels: PhraseSet
+  /** Channel phrases that have another sense, anywhere or after the body: "in signal (range)". */
+  ambiguousChannels: PhraseTable<'anywhere' | 'trailing'>
   locativePrepositions: PhraseSet
   /** Words that a self-correction replaces with another of the same class. */
   valueWords: PhraseTable<'number' | 'day' | 'month'>

@@ -36,7 +36,7 @@ export const UKRAINIAN_WORDS: WordClasses = {
   ),
   inanimateObjects: createPhraseSet(
     'правду|казку|історію|книгу|книжку|статтю|пісню|програму|заяву|відповідь|адресу|назву|дату|погоду|годину',
-    'допомог(у|и)|вибачення|пробачення|дозв(іл|олу)|ручкою|воду|води|ванну|каву|тарілку|пляшку|ручку|гроші|вагу|швидкість|пароль|код|(англійськ|українськ|французьк)ою'
+    'допомог(у|и)|вибачення|пробачення|дозв(іл|олу)|ручкою|воду|води|повітря|ванну|каву|тарілку|пляшку|ручку|гроші|вагу|швидкість|пароль|код|(англійськ|українськ|французьк)ою'
   ),
   recipientPronouns: createPhraseSet('йому|їй|їм|його|її|їх|нього|неї|них'),
   // Dative, accusative and genitive endings, but not that of an infinitive.
@@ -116,7 +116,13 @@ export const UKRAINIAN_WORDS: WordClasses = {
     'акаунт|адрес(а|у)|деталі|онлайн|працює'
   ),
   // "Пошта" is also the post office.
-  ambiguousChannels: createPhraseSet('на пошту|поштою|по пошті'),
+  ambiguousChannels: new PhraseTable([
+    ['на пошту|поштою|по пошті', 'trailing'],
+    [
+      '(на пошту|поштою|по пошті) (прийш(ов|ла|ло|ли)|([за](йд|їд)|ід)(у|и|ь)|сходи|схожу|буде)',
+      'anywhere',
+    ],
+  ]),
   locativePrepositions: createPhraseSet('в|у|на'),
   valueWords: new PhraseTable([
     [

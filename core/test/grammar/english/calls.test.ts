@@ -34,6 +34,7 @@ it.each([
   ['call AT&T', 'AT&T'],
   ['Call. Oscar. Diaz.', 'Oscar Diaz'],
   ['start calling Oscar', 'Oscar'],
+  ['No, call Oscar', 'Oscar'],
   ['Call Oscar from my contacts', 'Oscar'],
   ['call IT support', 'IT support'],
   ["call mom's", "mom's"],

@@ -62,6 +62,8 @@ it.each([
   ['Text Oscar ok', 'Oscar', 'ok'],
   ['Thank Oscar for the flowers', 'Oscar', 'thanks for the flowers'],
   ['Thank Oscar', 'Oscar', 'thanks'],
+  ['Thank Oscar saying thanks a lot', 'Oscar', 'thanks a lot'],
+  ['try text Oscar we left', 'Oscar', 'we left'],
   ['Apologize to Oscar for the noise', 'Oscar', 'sorry for the noise'],
   ["Send a message saying I'm going to Boston", '', "I'm going to Boston"],
   ['Send a text saying I gave the keys to Mom', '', 'I gave the keys to Mom'],

@@ -12,6 +12,8 @@ it.each([
   "Don't call Mom or text Dad",
   "Don't call Mom and call Dad",
   "Don't let Mom call Dad",
+  "Don't call Mom's phone",
+  "don't call mom cell phone anymore",
   "Don't call Mom, don't call Dad",
   "Don't call Mom, call Dad, never mind",
   "Call Mom, actually don't",
@@ -79,7 +81,8 @@ it.each([
   'get me directions',
   'ring the alarm at six',
   "Text I'm going to Boston",
-  'No, tell Oscar',
+  'no call Oscar',
+  'Never again, tell Oscar',
 ])('rejects %j', (transcript) => {
   expect(parse(transcript)).toBeNull()
 })

@@ -169,3 +169,12 @@ it.each([
 it('starts the body with the thanks that the verb stands for', () => {
   expect(parse('Подякуй Ярині за квіти')?.body?.exactText).toBe('дякую за квіти')
 })
+
+it.each([
+  ['Напиши-но мамі що я їду', 'мамі'],
+  ['Напиши тоді ще Ярині що я їду', 'Ярині'],
+  ['Моїй сестрі напиши що я їду', 'сестрі'],
+  ['Остапу Коваленку напиши що я їду', 'Остапу Коваленку'],
+])('finds the recipient among particles or before the verb in %j', (transcript, contactQuery) => {
+  expect(parse(transcript)).toMatchObject({ contactQuery, body: { exactText: 'я їду' } })
+})
