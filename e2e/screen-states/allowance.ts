@@ -8,6 +8,14 @@ export const allowanceStates = [
     launch: () => ({ records: { usage: createUsage(5, 2) } }),
   },
   {
+    name: 'allowance-ad-loading',
+    launch: () => ({
+      records: { usage: createUsage(3) },
+      controls: { ads: { availability: 'slow' } },
+    }),
+    open: ({ app, t }) => app.getButton(t('allowance.watchAd')).click(),
+  },
+  {
     name: 'allowance-ad-unavailable',
     launch: () => ({
       records: { usage: createUsage(3) },

@@ -1,9 +1,11 @@
+import type { LucideIcon } from 'lucide-react-native'
 import Trash from 'lucide-react-native/icons/trash'
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import { CHANNEL_ICONS } from '@/components/channel/channel-icons'
 import { Icon } from '@/components/ui/icon'
 import { mergeClassNames } from '@/lib/merge-class-names'
 import { useRuntime } from '@/lib/use-runtime'
@@ -62,14 +64,14 @@ export const HistoryRow = memo(function HistoryRow({
         <Animated.View style={swipeStyle}>
           {isEditing ? (
             <View className="flex-row bg-card">
-              <EntrySummary entry={entry} time={time} />
               <Pressable
                 role="button"
                 aria-label={t('history.deleteEntry', { name: entry.contactName, time })}
                 onPress={deleteEntry}
-                className="w-12 items-center justify-center bg-destructive-soft active:opacity-70">
-                <Icon icon={Trash} color="destructive" />
+                className="justify-center active:opacity-70">
+                <RoundIcon icon={Trash} color="destructive" />
               </Pressable>
+              <EntrySummary entry={entry} time={time} />
             </View>
           ) : (
             <Pressable
@@ -80,7 +82,11 @@ export const HistoryRow = memo(function HistoryRow({
                 if (nativeEvent.actionName === 'delete') deleteEntry()
               }}
               onPress={repeatCommand}
-              className="flex-row bg-card active:bg-muted">
+              className="flex-row items-center bg-card active:bg-muted">
+              <RoundIcon
+                icon={CHANNEL_ICONS[entry.isAudioOnly ? 'phone' : entry.channel]}
+                color="primary"
+              />
               <EntrySummary entry={entry} time={time} />
             </Pressable>
           )}
@@ -89,3 +95,20 @@ export const HistoryRow = memo(function HistoryRow({
     </View>
   )
 })
+
+interface RoundIconProps {
+  icon: LucideIcon
+  color: 'primary' | 'destructive'
+}
+
+function RoundIcon({ icon, color }: RoundIconProps): ReactNode {
+  return (
+    <View
+      className={mergeClassNames(
+        'mx-3 h-10 w-10 items-center justify-center rounded-full',
+        color === 'primary' ? 'bg-primary-soft' : 'bg-destructive-soft'
+      )}>
+      <Icon icon={icon} color={color} />
+    </View>
+  )
+}
