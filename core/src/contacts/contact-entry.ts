@@ -1,4 +1,6 @@
 import { getCardName } from './card-fields.ts'
+import { listDependentWords } from './dependent-words.ts'
+import { isCommonNoun } from './lexicon/common-nouns.ts'
 import { isTitle } from './lexicon/kinship.ts'
 import { splitWords } from './spelling/normalization.ts'
 import type { ContactCard, Person } from './types.ts'
@@ -15,6 +17,8 @@ export interface ContactEntry {
   nameTerms: Term[]
   /** Every word of the company and job title. */
   companyTerms: Term[]
+  /** The words of the display name that match only together with another word. */
+  dependentWords: string[]
 }
 
 /** `nameWords` are the words of the card's display name. */
@@ -41,10 +45,11 @@ export function createContactEntry(
     person,
     wholeNames: [nameWords, ...nicknames].map(internTerms),
     firstNames: [inferFirstName(card), ...firstNames]
-      .filter((words) => !words.every(isTitle))
+      .filter((words) => !words.every(isCommonNoun))
       .map(internTerms),
     nameTerms: internTerms([...nameWords, ...otherWords]),
     companyTerms: internTerms([...splitField(card.company), ...splitField(card.jobTitle)]),
+    dependentWords: listDependentWords(person.displayName, nameWords),
   }
 }
 

@@ -1,4 +1,4 @@
-import { isKnownFullForm, listFullForms } from './lexicon/short-forms.ts'
+import { isGivenName, isKnownFullForm, listFullForms } from './lexicon/short-forms.ts'
 import { getSpellingKey } from './spelling/spelling-key.ts'
 import {
   findHomophones,
@@ -34,8 +34,7 @@ function findBySubstring(vocabulary: Vocabulary, name: string): Term[] {
   const key = getSpellingKey(name)
   const stem = key.replace(KEY_ENDING, '')
   const isFullForm = isKnownFullForm(name)
-  const isInTable = isFullForm || listFullForms(name).length > 0
-  const minLength = isInTable ? MIN_CLIPPING_LENGTH + 1 : MIN_CLIPPING_LENGTH
+  const minLength = isGivenName(name) ? MIN_CLIPPING_LENGTH + 1 : MIN_CLIPPING_LENGTH
   const canBeInnerSyllable = /^[^aeiou]/.test(stem) && stem.length >= minLength
 
   return findTermsByKeySubstring(vocabulary, stem).filter(({ text, spellingKey, isCyrillic }) => {

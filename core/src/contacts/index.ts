@@ -5,7 +5,8 @@ export {
   type ContactIndex,
 } from './contact-index.ts'
 export { isCommonNoun } from './lexicon/common-nouns.ts'
-export { matchContact } from './match-contact.ts'
+export { isGivenName } from './lexicon/short-forms.ts'
+export { deduplicateCandidates, matchContact } from './match-contact.ts'
 export { NO_MATCH } from './match-name.ts'
 export { SCORES } from './scores.ts'
 export { searchContacts } from './search-contacts.ts'

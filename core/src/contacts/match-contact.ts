@@ -29,6 +29,16 @@ export function matchContact(
   return applyPastChoices(index, match, nameQuery.words, pastChoices)
 }
 
+/** Keeps the first candidate of each person. */
+export function deduplicateCandidates(candidates: readonly Candidate[]): Candidate[] {
+  const candidatesByPerson = new Map<Person, Candidate>()
+  for (const candidate of candidates) {
+    if (!candidatesByPerson.has(candidate.person))
+      candidatesByPerson.set(candidate.person, candidate)
+  }
+  return [...candidatesByPerson.values()]
+}
+
 /** Relatives follow cards that have the word in their name, and replace guesses. */
 function addRelatives(nameMatch: ContactMatch, relatives: Candidate[]): ContactMatch {
   if (relatives.length === 0) return nameMatch
@@ -59,14 +69,4 @@ function applyPastChoices(
   const orderedChoices = choiceForQuery ? [choiceForQuery, ...choices] : choices
   const chosenCandidates = orderedChoices.map(({ candidate }) => candidate)
   return { ...match, candidates: deduplicateCandidates([...chosenCandidates, ...match.candidates]) }
-}
-
-/** Keeps the first candidate of each person. */
-function deduplicateCandidates(candidates: readonly Candidate[]): Candidate[] {
-  const candidatesByPerson = new Map<Person, Candidate>()
-  for (const candidate of candidates) {
-    if (!candidatesByPerson.has(candidate.person))
-      candidatesByPerson.set(candidate.person, candidate)
-  }
-  return [...candidatesByPerson.values()]
 }

@@ -63,6 +63,9 @@ function matchEntry(
     wordScore = Math.min(wordScore, best.match.score)
   }
 
+  if (terms.length === 1 && terms.some(({ text }) => entry.dependentWords.includes(text)))
+    return null
+
   const coverage = getCoverage(entry, terms, language)
   // Words that disagree in case are not a form of this name: "Олександру Шевченку" is a man.
   const score = cases.length > 0 ? combineScores(wordScore, coverage) : SCORES.similar

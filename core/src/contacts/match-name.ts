@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein'
 import type { Language } from '../command/index.ts'
 import { canBeAnotherName, getCaseRank } from './case-agreement.ts'
 import type { ContactIndex } from './contact-index.ts'
-import { isImmediateFamilyWord } from './lexicon/kinship.ts'
+import { isFormOfAddress, isRelationWord } from './lexicon/kinship.ts'
 import { matchEntries, type EntryMatch } from './match-entries.ts'
 import { listQueryVariants } from './query-variants.ts'
 import { getMinOfferedScore, SCORES } from './scores.ts'
@@ -99,9 +99,14 @@ function isSureMatch(match: EntryMatch, allMatches: EntryMatch[], query: NameQue
   return !canBeRelativeOfName(match) && !isCaseAmbiguous(match, allMatches, query)
 }
 
-/** A card such as "Anna mom" or "Мама Олега" can belong to the named person's relative. */
+/** A card such as "Anna boyfriend" or "Друг Богдана" can belong to the named person's relation. */
 function canBeRelativeOfName({ entry, coverage }: EntryMatch): boolean {
-  return coverage < SCORES.exact && entry.nameTerms.some(({ text }) => isImmediateFamilyWord(text))
+  return (
+    coverage < SCORES.exact &&
+    entry.nameTerms.some(
+      ({ text }, termIndex) => isRelationWord(text) && !isFormOfAddress(text, termIndex)
+    )
+  )
 }
 
 function isCaseAmbiguous(

@@ -1,5 +1,6 @@
 import { arePhoneNumbersEqual, getNumberSuffix } from '../phone-number/index.ts'
 import { appendValue } from './multimap.ts'
+import { haveSameWords } from './spelling/normalization.ts'
 import type { Person, Target } from './types.ts'
 
 /**
@@ -25,9 +26,13 @@ export function createPersonRegistry(region: string): RegisterPerson {
     )
   }
 
-  function findDuplicate({ targets }: Person, nameKey: string): Person | undefined {
+  function findDuplicate({ displayName, targets }: Person, nameKey: string): Person | undefined {
     const namesake = firstPersonByName.get(nameKey)
-    if (!namesake || namesake.targets.length === 0 || targets.length === 0) return namesake
+    if (!namesake) return undefined
+    if (namesake.targets.length === 0 || targets.length === 0) {
+      // With no shared target, only the word order tells James Taylor from Taylor James.
+      return haveSameWords(namesake.displayName, displayName) ? namesake : undefined
+    }
     return targets.flatMap((target) => findEqualTargets(target, nameKey))[0]?.owner
   }
 

@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein'
 import { DIMINUTIVE_SUFFIX, findUnclippedNames } from './english-clippings.ts'
 import { isCommonNoun } from './lexicon/common-nouns.ts'
 import { hasCyrillic } from './spelling/normalization.ts'
-import { getPhoneticKey, haveCloseFirstVowels } from './spelling/phonetic-key.ts'
+import { getPhoneticKey, haveCloseVowels } from './spelling/phonetic-key.ts'
 import {
   getUkrainianStem,
   listUkrainianBaseNames,
@@ -44,7 +44,7 @@ export function findDerivedNames(vocabulary: Vocabulary, lemma: string): Term[] 
 function findOtherLanguageSoundAlikes(vocabulary: Vocabulary, lemma: string): Term[] {
   const key = getPhoneticKey(lemma)
   return findTermsBySkeleton(vocabulary, key).filter(
-    (term) => term.isCyrillic !== hasCyrillic(lemma) && haveCloseFirstVowels(term.phoneticKey, key)
+    (term) => term.isCyrillic !== hasCyrillic(lemma) && haveCloseVowels(term.phoneticKey, key)
   )
 }
 

@@ -28,6 +28,7 @@ export const STRICT_MATCHERS: readonly TermMatcher[] = [
     find: (vocabulary, lemma) => findTerms(vocabulary, listKinshipSynonyms(lemma)),
   },
   { score: SCORES.transliteration, find: findTransliterations },
+  { score: SCORES.transliteration, isFirstNameOnly: true, find: findTranscriptions },
 ]
 
 export const ALL_MATCHERS: readonly TermMatcher[] = [
@@ -52,6 +53,13 @@ function findTransliterations(vocabulary: Vocabulary, lemma: string): Term[] {
   return terms.filter(
     ({ isCyrillic, text, romanizationKey }) =>
       isCyrillic || text[0] === lemma[0] || romanizationKey.length >= MIN_DISTINCTIVE_KEY_LENGTH
+  )
+}
+
+/** Finds the same name written by ear in the other alphabet: Джон and John. */
+function findTranscriptions(vocabulary: Vocabulary, lemma: string): Term[] {
+  return findHomophoneNames(vocabulary, lemma).filter(
+    (term) => term.isCyrillic !== hasCyrillic(lemma)
   )
 }
 

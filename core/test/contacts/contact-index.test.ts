@@ -46,6 +46,14 @@ describe('duplicates', () => {
     expect(people).toMatchObject([{ targets: [{ value: mobile.number }] }])
   })
 
+  test('a card without targets does not merge with its reversed name', () => {
+    const people = listPeople(
+      { id: 'first', name: 'Taylor James' },
+      { id: 'second', name: 'James Taylor', phones: [mobile] }
+    )
+    expect(people).toHaveLength(2)
+  })
+
   test('namesakes with different numbers stay separate', () => {
     const people = listPeople(
       { id: 'first', name: 'Ruth', phones: [mobile] },

@@ -27,6 +27,9 @@ describe('sure matches', () => {
     ['Grandma', 'Бабуся ❤️'],
     ['матері', 'Мама'],
     ['Андрію Мельнику', 'Мельник Андрій'],
+    ["Jake's mom", "Jake's Mom"],
+    ['мамі Олі', 'Мама Олі'],
+    ['Галі', 'Бабуся Галя'],
   ])('"%s" is %s', (query, name) => {
     expect(summarizeMatch(query, [name, 'Zed Other'])).toEqual({ ids: [name], isSure: true })
   })
@@ -63,6 +66,7 @@ describe('guesses are offered but never sure', () => {
     ['Latin card', 'Олександру', 'Oleksandr Bondarenko'],
     ['Russian romanization', 'Сергієві', 'Sergey Lysenko'],
     ['Russian spelling', 'Ірині', 'Ирина'],
+    ['Latin card', 'Анні', 'Anna'],
     ['Cyrillic card', 'Olga', 'Ольга Кравець'],
     ['English name in Ukrainian', 'Майку', 'Mike'],
     ['English name with another vowel', 'Кетрін', 'Katherine Wu'],
@@ -80,8 +84,10 @@ describe('guesses are offered but never sure', () => {
     ['generic noun', 'pizza place', "Luigi's Pizza"],
     ['unsaved title', 'Uncle Bob', 'Bob Jones'],
     ['preposition', 'Chris from the gym', 'Chris gym'],
-    ["somebody else's relative", 'Mom', "Anna's Mom"],
-    ["a named person's relative", 'Олега', 'Мама Олега'],
+    ["possibly a named person's relation", 'Anna', 'Anna boyfriend'],
+    ["possibly a named person's relation", 'Богдана', 'Друг Богдана'],
+    ["a child's teacher", 'teacher', "Emma's teacher"],
+    ['first word of a business', 'home', 'Home Depot'],
   ])('%s: "%s" offers %s', (_kind, query, name) => {
     expect(summarizeMatch(query, [name, 'Zed Other'])).toEqual({ ids: [name], isSure: false })
   })
@@ -106,6 +112,7 @@ describe('order of trust', () => {
     ['Mom', 'Mom', 'Мама'],
     ['Mum', 'Mom', 'Mum of Alex'],
     ['Bob', 'Bob Jones', 'Robert'],
+    ['Олі', 'Ольга Кравець', 'Мама Олі'],
     ['Jon', 'Jon Park', 'John'],
     ['сантехніку', 'Олег Сантехнік', 'Mike Plumber'],
   ])('"%s" offers %s and not %s', (query, expectedName, otherName) => {
@@ -118,6 +125,7 @@ describe('several people', () => {
     ['John', ['John Smith', 'John Carter']],
     ['Андрію', ['Андрій Шевчук', 'Мельник Андрій']],
     ['Тарасу', ['Тарас Коваль', 'Taras Hrabar']],
+    ['Джону', ['Джон Бариста', 'John Smith']],
     ['Linda', ['Aunt Linda', 'Linda Park']],
   ])('"%s" opens the chooser', (query, names) => {
     expect(summarizeMatch(query, names)).toEqual({ ids: names, isSure: false })
@@ -139,10 +147,26 @@ describe('unknown names', () => {
     ['Івану', 'Yevhen Moroz'],
     ['Марії', 'Марко'],
     ['Ользі', 'Олег'],
+    ['Erna', 'Ірина'],
     ['брату Тараса', 'Тарас'],
     ['', 'Anna'],
     ['❤️', 'Anna ❤️'],
   ])('"%s" does not offer %s', (query, name) => {
     expect(summarizeMatch(query, [name])).toEqual({ ids: [], isSure: false })
+  })
+})
+
+describe("a card for somebody else's relation", () => {
+  test.each([
+    ['Mom', "Anna's Mom"],
+    ['Jake', "Jake's Mom"],
+    ['James', "James' teacher"],
+    ['sister', 'Beth sister of Tom'],
+    ['mother', 'Mother-in-law'],
+    ['дружині', 'Дружина Петра'],
+    ['Максима', 'Бабуся Максима'],
+    ['Олі', 'Хлопець Олі'],
+  ])('"%s" does not offer %s', (query, name) => {
+    expect(summarizeMatch(query, [name]).ids).toEqual([])
   })
 })

@@ -1,7 +1,7 @@
 import { parseSynonymTable } from './synonym-table.ts'
 
 // "Жена" is omitted because its dative is also the dative of the name Женя.
-const IMMEDIATE_FAMILY = parseSynonymTable(`
+const RELATIVES = parseSynonymTable(`
   mother mom mum mommy mummy momma mama mamma mam ma мама мати матуся мамуся мамочка мамуля матінка ненька
   father dad daddy papa pa pop pops тато батько татусь татко таточко татусик папа батя
   wife wifey дружина жінка дружинонька
@@ -10,9 +10,6 @@ const IMMEDIATE_FAMILY = parseSynonymTable(`
   brother bro брат братик братішка
   son син синок синочок синуля
   daughter донька дочка доня донечка доця
-`)
-
-const OTHER_RELATIONS = parseSynonymTable(`
   grandmother grandma granny gran grandmom gramma nana бабуся баба бабця бабуня бабуля бабушка
   grandfather grandpa granddad grandad gramps grampa дідусь дід дідо дідуньо дедушка
   aunt auntie aunty тітка тьотя тітонька тетя
@@ -74,9 +71,22 @@ const RELATION_LABELS = parseSynonymTable(`
   colleague coworker колега
 `)
 
+const ELDER_RELATIVES = new Set(['grandmother', 'grandfather', 'aunt', 'uncle'])
+/** Relations that a card nearly always states from the user's own point of view. */
+const EPITHETS = new Set([
+  'cousin',
+  'colleague',
+  'coworker',
+  'manager',
+  'кум',
+  'кума',
+  'колега',
+  'менеджер',
+])
+
 /** Lists the words, in both languages, that mean the same relative or honorific as `word`. */
 export function listKinshipSynonyms(word: string): readonly string[] {
-  return IMMEDIATE_FAMILY.get(word) ?? OTHER_RELATIONS.get(word) ?? HONORIFICS.get(word) ?? []
+  return RELATIVES.get(word) ?? HONORIFICS.get(word) ?? []
 }
 
 /** Lists the relation labels that `word` can refer to: "wife" gives "spouse" too. */
@@ -90,6 +100,15 @@ export function isTitle(word: string): boolean {
   return listKinshipSynonyms(word).length > 0 || RELATION_LABELS.has(word)
 }
 
-export function isImmediateFamilyWord(word: string): boolean {
-  return IMMEDIATE_FAMILY.has(word)
+/** True when `word`, at `wordIndex` of a card's name, describes the named person: "Aunt Linda". */
+export function isFormOfAddress(word: string, wordIndex: number): boolean {
+  if (EPITHETS.has(word)) return true
+  return (
+    wordIndex === 0 && listKinshipSynonyms(word).some((synonym) => ELDER_RELATIVES.has(synonym))
+  )
+}
+
+/** True for a word that relates one person to another, such as "aunt" or "assistant". */
+export function isRelationWord(word: string): boolean {
+  return isTitle(word) && !HONORIFICS.has(word)
 }

@@ -32,6 +32,10 @@ export function isKnownFullForm(name: string): boolean {
   return ROWS_BY_FULL_FORM.has(getSpellingKey(name))
 }
 
+export function isGivenName(name: string): boolean {
+  return isKnownFullForm(name) || ROWS_BY_SHORT_FORM.has(getSpellingKey(name))
+}
+
 /** Robert gives Bob. Omits forms that are also full names: a card "Anna" is rarely a Savannah. */
 export function listShortForms(name: string): string[] {
   const rows = ROWS_BY_FULL_FORM.get(getSpellingKey(name)) ?? []

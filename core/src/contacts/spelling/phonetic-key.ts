@@ -88,7 +88,9 @@ export function getConsonantSkeleton(phoneticKey: string): string {
   return applyRewriteRules(phoneticKey, SKELETON_RULES)
 }
 
-export function haveCloseFirstVowels(firstKey: string, secondKey: string): boolean {
+/** True when the keys have equally many syllables and a similar first vowel. */
+export function haveCloseVowels(firstKey: string, secondKey: string): boolean {
+  if (countSyllables(firstKey) !== countSyllables(secondKey)) return false
   const first = getFirstVowel(firstKey)
   const second = getFirstVowel(secondKey)
   return (
@@ -96,6 +98,10 @@ export function haveCloseFirstVowels(firstKey: string, secondKey: string): boole
     CLOSE_VOWEL_PAIRS.includes(first + second) ||
     CLOSE_VOWEL_PAIRS.includes(second + first)
   )
+}
+
+function countSyllables(phoneticKey: string): number {
+  return phoneticKey.match(/[aeiouAIO_]+/g)?.length ?? 0
 }
 
 function getFirstVowel(phoneticKey: string): string {
