@@ -14,7 +14,8 @@ export default {
         Object.keys(COLOR_TOKENS.light).map((name) => [name, `var(--${name})`])
       ),
     },
-    fontFamily: FONT_FAMILIES,
+    // NativeWind's native preset extends `sans` and `serif`, which would override a base value.
+    extend: { fontFamily: FONT_FAMILIES },
     fontSize: {
       xs: ['12px', '16px'],
       sm: ['14px', '20px'],

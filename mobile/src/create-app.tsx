@@ -2,6 +2,7 @@ import '../global.css'
 import { ExpoRoot } from 'expo-router'
 import * as SplashScreen from 'expo-splash-screen'
 import type { i18n } from 'i18next'
+import { colorScheme } from 'nativewind'
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react'
 import { I18nextProvider } from 'react-i18next'
 import { loadRuntime, type Runtime } from '@/flow/runtime'
@@ -24,9 +25,6 @@ export function createApp(adapters: Adapters): ComponentType {
   return function App(): ReactNode {
     const [app, setApp] = useState<LoadedApp | null>(null)
     useEffect(() => void appPromise.then(setApp), [])
-    useEffect(() => {
-      if (app) SplashScreen.hide()
-    }, [app])
 
     if (!app) return null
     return (
@@ -46,6 +44,8 @@ async function loadApp(adapters: Adapters): Promise<LoadedApp> {
     loadFonts().catch(() => undefined),
   ])
   const { settings } = runtime.stores
+  // A phone applies the scheme asynchronously, so it is requested while the splash is still up.
+  colorScheme.set(settings.getState().theme)
   const translations = createI18n(settings.getState().language)
   settings.subscribe(({ language }) => {
     if (language !== translations.language) void translations.changeLanguage(language)

@@ -1,5 +1,6 @@
 import { PortalHost } from '@rn-primitives/portal'
 import { Stack, ThemeProvider } from 'expo-router'
+import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect, type ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
@@ -14,6 +15,7 @@ export function RootNavigator(): ReactNode {
   const { launchFlow, stores } = useRuntime()
   useEffect(() => launchFlow.attachNavigator(), [launchFlow])
   useThemePreference(useStore(stores.settings, (settings) => settings.theme))
+  useEffect(() => SplashScreen.hide(), [])
   const theme = useNavigationTheme()
   return (
     <GestureHandlerRootView>

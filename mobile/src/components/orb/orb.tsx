@@ -36,7 +36,7 @@ export function Orb({
         aria-label={t('speak.orb.label')}
         aria-busy={appearance === 'processing'}
         accessibilityHint={isListening ? undefined : t(`speak.orb.hints.${appearance}`)}
-        accessibilityActions={[{ name: 'activate' }]}
+        accessibilityActions={[{ name: 'activate', label: t('speak.orb.label') }]}
         onAccessibilityAction={activateOrb}
         onAccessibilityTap={activateOrb}
         className="items-center justify-center rounded-full web:cursor-pointer"

@@ -28,6 +28,7 @@ export function ActionRow({
     <Pressable
       {...props}
       role="button"
+      aria-label={label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       className="min-h-[54px] flex-row items-center gap-3 px-4 py-2 active:bg-muted">

@@ -61,6 +61,8 @@ export function Button({
   return (
     <Pressable
       role="button"
+      // Without a label, Android keeps "busy" as the description after loading has ended.
+      aria-label={label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       className={mergeClassNames(getButtonClassName({ variant, size, disabled }), className)}

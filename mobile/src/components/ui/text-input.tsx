@@ -10,7 +10,8 @@ import { MAX_FONT_SCALE } from './text'
 
 const getTextInputClassName = cva(
   'min-h-[54px] rounded-lg border border-input bg-card px-4 py-3 text-foreground focus:border-primary web:outline-none web:placeholder-shown:text-foreground',
-  { variants: { variant: { body: 'font-sans text-base', message: 'font-serif text-xl' } } }
+  // `body` sets no line height, which would push single-line text down on iOS.
+  { variants: { variant: { body: 'font-sans text-[16px]', message: 'font-serif text-xl' } } }
 )
 
 interface TextInputProps extends NativeTextInputProps {

@@ -5,7 +5,6 @@ import { Platform, useColorScheme } from 'react-native'
 import type { ThemePreference } from '@/stores/settings-store'
 import { useTheme } from './use-theme'
 
-/** Applies `preference` before the next paint, so that no frame has the wrong theme. */
 export function useThemePreference(preference: ThemePreference): void {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light'
   // On web, NativeWind does not add the `dark` class for the value "system".
