@@ -81,17 +81,24 @@ function selectBestCase(matches: EntryMatch[], { expectedCases }: NameQuery): En
 
 function sortMatches(matches: EntryMatch[], { words }: NameQuery): EntryMatch[] {
   const spokenText = words.map((word) => word.text).join(' ')
-  const getEditDistance = ({ score, terms }: EntryMatch): number =>
-    score >= SCORES.namePart ? 0 : distance(spokenText, terms.map((term) => term.text).join(' '))
   return matches
-    .map((match) => ({ match, editDistance: getEditDistance(match) }))
+    .map((match) => ({ match, spellingDistance: getSpellingDistance(spokenText, match) }))
     .sort(
       (first, second) =>
         second.match.score - first.match.score ||
         second.match.coverage - first.match.coverage ||
-        first.editDistance - second.editDistance
+        first.spellingDistance - second.spellingDistance
     )
     .map(({ match }) => match)
+}
+
+/** A name that starts or ends with `spokenText` is closer than any edit: Frank is Franklin first. */
+function getSpellingDistance(spokenText: string, { score, terms }: EntryMatch): number {
+  if (score >= SCORES.namePart) return 0
+  const name = terms.map((term) => term.text).join(' ')
+  const editDistance = distance(spokenText, name)
+  const isClipping = name.startsWith(spokenText) || name.endsWith(spokenText)
+  return isClipping ? editDistance / name.length : editDistance
 }
 
 function isSureMatch(match: EntryMatch, allMatches: EntryMatch[], query: NameQuery): boolean {

@@ -80,5 +80,5 @@ function findFullForms(vocabulary: Vocabulary, lemma: string): Term[] {
 /** Includes the full forms of the other language, so that "Dima" finds Dmytro. */
 function findRelatedForms(vocabulary: Vocabulary, lemma: string): Term[] {
   const names = [...listFullForms(lemma), ...listShortForms(lemma), ...listSiblingForms(lemma)]
-  return names.flatMap((name) => findTermsByRomanization(vocabulary, name))
+  return names.flatMap((name) => findTransliterations(vocabulary, name))
 }

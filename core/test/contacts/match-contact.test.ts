@@ -60,6 +60,10 @@ describe('guesses are offered but never sure', () => {
     ['short form in the other alphabet', 'Дімі', 'Dmytro Hrabar'],
     ['full form', 'William', 'Bill Foster'],
     ['start of a name', 'Sid', 'Siddharth Rao'],
+    ['two-letter start of a name', 'Ed', 'Edison Cruz'],
+    ['short form of a base name', 'Pip', 'Philippine Roux'],
+    ['diminutive of an ending', 'Ellie', 'Donatella Ricci'],
+    ['ph spelled as f', 'Filo', 'Philomena'],
     ['end of a name', 'Lita', 'Carmelita Diaz'],
     ['diminutive', 'Остапчику', 'Остап'],
     ['saved diminutive', 'Олені', 'Оленка'],
@@ -75,6 +79,7 @@ describe('guesses are offered but never sure', () => {
     ['sound-alike', 'Caitlin', 'Katelyn'],
     ['sound-alike', 'Ashleigh', 'Ashley'],
     ['sound-alike', 'Chloey', 'Chloe'],
+    ['sound-alike', 'Zoey', 'Zoë'],
     ['one wrong letter', 'Robert Kinsley', 'Robert Kingsley'],
     ['joined words', 'Maryjane', 'Mary-Jane Ellis'],
     ['split word', 'De Shawn', 'DeShawn'],
@@ -120,6 +125,10 @@ describe('order of trust', () => {
   })
 })
 
+test('a name that starts with the short form heads the chooser', () => {
+  expect(summarizeMatch('Frank', ['Francis', 'Franklin']).ids).toEqual(['Franklin', 'Francis'])
+})
+
 describe('several people', () => {
   test.each([
     ['John', ['John Smith', 'John Carter']],
@@ -138,6 +147,9 @@ describe('unknown names', () => {
     ['Joan', 'John Smith'],
     ['Mary', 'Mark Davis'],
     ['Gary', 'Harry'],
+    ['Harold', 'Gary'],
+    ['Mario', 'Mary'],
+    ['Amy', 'Emily'],
     ['Dan', 'Jordan Lee'],
     ['Tom', 'Sarah Thomas'],
     ['Jim', 'Chris gym'],

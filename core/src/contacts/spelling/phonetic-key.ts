@@ -11,6 +11,7 @@ const ENGLISH_CONSONANT_RULES: RewriteRule[] = [
   [/^sean/, 'shawn'],
   [/^geof/, 'jef'],
   [/^stephen$/, 'steven'],
+  [/^(z|chl)oe$/, '$1oey'],
   [/^mc/, 'mac'],
   [/^k(?=n)|^w(?=r)/, ''],
   [/ph/g, 'f'],

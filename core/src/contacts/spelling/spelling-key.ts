@@ -5,6 +5,9 @@ import { romanizeWord } from './romanization.ts'
 const SPELLING_RULES: RewriteRule[] = [
   [/[iy]e$|(?<!o)e[ey]$|y/g, 'i'],
   [/x/g, 'ks'],
+  [/ph/g, 'f'],
+  [/ch(?=r)/g, 'k'],
+  [/ah$/, 'a'],
   [/^ch(?!r)/, 'sh'],
   [/c(?![eih])/g, 'k'],
   [/(.)\1/g, '$1'],
