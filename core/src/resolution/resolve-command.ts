@@ -20,7 +20,7 @@ export function resolveCommand(input: ResolutionInput): ResolvedCommand | null {
   const isServerInAgreement = !serverResponse || serverResponse.action === parse.action
   return {
     command: createCommand(parse, parses, serverResponse),
-    exactText: parse.body?.exactText ?? null,
+    exactText: parse.body?.spokenText ?? null,
     numberLabel: parse.numberLabel,
     isAudioOnly: parse.isAudioOnly,
     callMessenger: parse.callMessenger,

@@ -16,6 +16,11 @@ describe('without a server response', () => {
     expect(command).toMatchObject({ messageText: 'I love her', source: 'local' })
   })
 
+  test('the exact words include an app name that was read as the channel', () => {
+    const { exactText } = resolveTranscript('Tell Anna I bought the tickets on Telegram', ['Anna'])
+    expect(exactText).toBe('I bought the tickets on Telegram')
+  })
+
   test('a non-command gives null', () => {
     expect(resolveTranscript('What time is it', ['Anna'])).toBeNull()
   })
