@@ -2,7 +2,8 @@ import { tokenize, type Token } from '@sayso/core/grammar'
 
 /** A token of a message body. It has no source offsets, so steps can move or replace it. */
 export interface BodyToken extends Pick<Token, 'text' | 'key' | 'kind'> {
-  hasLeadingSpace: boolean
+  /** The white space before the token, with any typed line breaks. */
+  leadingSpace: string
   /** False throughout a body in upper case or title case, where a capital marks nothing. */
   isCapitalized: boolean
   /** True for a third-person pronoun that refers to the recipient of the message. */
@@ -25,11 +26,11 @@ export function createWordSet(words: string): ReadonlySet<string> {
 export function tokenizeBody(text: string): BodyToken[] {
   const tokens: BodyToken[] = []
   const hasLowerCaseWord = /(?:^| )\p{Ll}/u.test(text)
-  let previousEnd = -1
+  let previousEnd = 0
   for (const { text: tokenText, key, kind, start, end } of tokenize(text)) {
-    const hasLeadingSpace = start > previousEnd
+    const leadingSpace = tokens.length === 0 ? ' ' : text.slice(previousEnd, start)
     const previous = tokens.at(-1)
-    if (key === '.' && !hasLeadingSpace && previous && TITLE_ABBREVIATIONS.has(previous.key)) {
+    if (key === '.' && !leadingSpace && previous && TITLE_ABBREVIATIONS.has(previous.key)) {
       previous.text += '.'
     } else {
       const isCapitalized = hasLowerCaseWord && tokenText.charAt(0) !== key.charAt(0)
@@ -37,7 +38,7 @@ export function tokenizeBody(text: string): BodyToken[] {
         text: tokenText,
         key,
         kind,
-        hasLeadingSpace,
+        leadingSpace,
         isCapitalized,
         isRecipient: false,
       })
@@ -52,7 +53,7 @@ export function createPunctuation(mark: string): BodyToken {
     text: mark,
     key: mark,
     kind: 'punctuation',
-    hasLeadingSpace: false,
+    leadingSpace: '',
     isCapitalized: false,
     isRecipient: false,
   }
@@ -60,7 +61,7 @@ export function createPunctuation(mark: string): BodyToken {
 
 export function renderTokens(tokens: readonly BodyToken[]): string {
   return tokens
-    .map((token, index) => (index > 0 && token.hasLeadingSpace ? ` ${token.text}` : token.text))
+    .map((token, index) => (index > 0 ? token.leadingSpace + token.text : token.text))
     .join('')
 }
 

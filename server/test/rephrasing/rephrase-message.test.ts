@@ -9,6 +9,10 @@ describe('rephraseMessage', () => {
     )
   })
 
+  it('keeps typed line breaks', () => {
+    expect(rephraseCommand('Text Anna milk\neggs\n\nbread', 'en')).toBe('Milk\neggs\n\nbread')
+  })
+
   it('does not capitalize a mixed-case first word', () => {
     expect(rephraseCommand('Tell Bob that iPhone cases are on sale', 'en')).toBe(
       'iPhone cases are on sale'

@@ -16,8 +16,8 @@ const CATEGORIES = new Map(
 const MODERN_VERBS = createWordSet('text facetime venmo whatsapp skype uber rsvp unsubscribe')
 const CLOSED_CLASS_TAGS = createWordSet('DT CC IN TO PRP PRP$')
 const ANIMATE_SENSES = createWordSet('noun.person noun.animal')
-/** Senses that many nouns for people also have: a contractor is a firm, and a principal is a sum. */
-const COMPATIBLE_SENSES = createWordSet('noun.group noun.body noun.possession')
+/** Senses that many animate nouns also have: a contractor is a firm, and a raccoon is a fur. */
+const COMPATIBLE_SENSES = createWordSet('noun.group noun.body noun.possession noun.substance')
 const SHORT_VOWEL_STEM = /^[^aeiou]+[aeiou][^aeiouwxy]$/
 
 export function getPrimaryTag(key: string): string {

@@ -1,9 +1,11 @@
-import { createWordSet, getKey, type BodyToken } from '../tokens.ts'
+import { createWordSet, getKey, getPhrase, type BodyToken } from '../tokens.ts'
 import { isPreposition } from './function-words.ts'
 
 const MODIFIER_ENDING = /(?:[иі]й|ого|ому|ої|[иі]м|її|ою)$/
 const NEGATIONS = createWordSet('не нема немає')
-const MAX_PRONOUN_DISTANCE = 3
+/** At most two words come first, and none of them starts a further report or a request. */
+const SUBJECT_PRONOUN_AHEAD =
+  /^(?:(?![шщ]об? |(?:не)?хай )\S+ ){0,2}(?:він|вона|[ув] (?:нього|неї)) /
 
 /** True for the name in "ми з Олею", which is part of the subject. */
 export function isJointSubject(tokens: readonly BodyToken[], index: number): boolean {
@@ -29,9 +31,7 @@ export function canBeOblique(tokens: readonly BodyToken[], index: number): boole
 
 /** A noun in an adverbial is an antecedent only for a subject: "я в автобусі він стоїть". */
 export function precedesSubjectPronoun(tokens: readonly BodyToken[], index: number): boolean {
-  return tokens
-    .slice(index + 1, index + 1 + MAX_PRONOUN_DISTANCE)
-    .some(({ key }) => key === 'він' || key === 'вона')
+  return SUBJECT_PRONOUN_AHEAD.test(getPhrase(tokens, index + 1))
 }
 
 /** True for the noun in "вона красуня", which describes the subject and introduces nobody. */

@@ -47,7 +47,12 @@ export function createNounMention(tokens: readonly BodyToken[], index: number): 
   if (isPersonalAdjective(tokens, index)) return createAdjectiveMention(key)
   const isListed = lookUpNoun(key).length > 0
   if (!isListed && isName(tokens, index)) return createNameMention(tokens, index)
-  if (!isListed && isModifier(key)) return null
+  if (
+    !isListed &&
+    isModifier(key) &&
+    !(key.endsWith('ою') && precedesSubjectPronoun(tokens, index))
+  )
+    return null
 
   const readings = readNominal(tokens, index)
   if (readings.some((reading) => reading.isAnimate)) {
