@@ -22,7 +22,7 @@ export function EntrySummary({ entry, time }: { entry: HistoryEntry; time: strin
             {formatActionAndChannel(t, entry)}
           </Text>
         </View>
-        <Text variant="caption" color="muted-foreground" className="pt-0.5">
+        <Text variant="caption" color="muted-foreground" className="shrink-0 pt-0.5">
           {time}
         </Text>
       </View>
