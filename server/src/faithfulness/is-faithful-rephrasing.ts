@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util'
 import type { Language } from '@sayso/core/command'
 import type { RephraseInput } from '../rephrasing/index.ts'
 import { ENGLISH_RULES } from './english-rules.ts'
@@ -26,6 +27,8 @@ export function isFaithfulRephrasing(
   { builtInText, modelText }: { builtInText: string; modelText: string }
 ): boolean {
   const rules = RULES[language]
+  if (!hasSameLineBreaks(builtInText, modelText, rules)) return false
+
   const spokenWords = splitComparableWords(body.correctedText, rules)
   const modelWords = splitComparableWords(modelText, rules)
   const questions = body.verbClass === 'ask' ? rules.listDirectQuestions(spokenWords) : []
@@ -33,6 +36,17 @@ export function isFaithfulRephrasing(
   return [splitComparableWords(builtInText, rules), ...questions].some((referenceWords) =>
     matchesReference({ rules, spokenWords, referenceWords, modelWords })
   )
+}
+
+/** Compares the word count of each line after the first, where a question may gain or lose a word. */
+function hasSameLineBreaks(builtInText: string, modelText: string, rules: LanguageRules): boolean {
+  const [builtInWordCounts, modelWordCounts] = [builtInText, modelText].map((text) =>
+    text
+      .split('\n')
+      .slice(1)
+      .map((line) => splitComparableWords(line, rules).length)
+  )
+  return isDeepStrictEqual(builtInWordCounts, modelWordCounts)
 }
 
 function splitComparableWords(text: string, rules: LanguageRules): string[] {

@@ -37,6 +37,18 @@ describe('an English statement', () => {
     expect(checkModelText(example, modelText)).toBe(false)
   })
 
+  it.each([
+    ['Bring your keys\nno rush', true],
+    ['Bring your keys no rush', false],
+    ['Bring your keys no\nrush', false],
+  ])('judges the line break in %j to be %s', (modelText, expected) => {
+    const twoLines = {
+      spokenText: 'to bring her keys\nno rush',
+      builtInText: 'Bring your keys\nno rush',
+    }
+    expect(checkModelText(twoLines, modelText)).toBe(expected)
+  })
+
   it('rejects an empty text', () => {
     expect(checkModelText(example, '')).toBe(false)
   })
