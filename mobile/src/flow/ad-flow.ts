@@ -3,19 +3,23 @@ import type { Ads, RewardedResult } from '@/ports/ads'
 import type { AllowanceFlow } from './allowance-flow'
 import type { FlowContext } from './flow-context'
 import { createInterstitialScheduler, type InterstitialScheduler } from './interstitial-scheduler'
+import { trackOpenAds } from './open-ad-tracker'
 
 const REWARDED_LOAD_TIMEOUT_MS = 8_000
 
 /** Decides when full-screen ads appear. Without an `ads` adapter, no method has an effect. */
 export interface AdFlow extends InterstitialScheduler {
   rewardedAdStore: StoreApi<{ isInProgress: boolean }>
+  /** True while a full-screen ad covers the app. */
+  openAdStore: StoreApi<boolean>
   /** Grants one command if the ad is completed. Ignored while another one is in progress. */
   watchRewardedAd(): Promise<void>
 }
 
 export function createAdFlow(context: FlowContext, allowanceFlow: AllowanceFlow): AdFlow {
-  const { ads, stores } = context
-  const { showNotice } = stores.notice.getState()
+  const openAdStore = createStore<boolean>(() => false)
+  const ads = context.ads && trackOpenAds(context.ads, openAdStore.setState)
+  const { showNotice } = context.stores.notice.getState()
   const rewardedAdStore = createStore(() => ({ isInProgress: false }))
 
   async function watchRewardedAd(): Promise<void> {
@@ -35,7 +39,8 @@ export function createAdFlow(context: FlowContext, allowanceFlow: AllowanceFlow)
   }
 
   return {
-    ...createInterstitialScheduler(context, allowanceFlow),
+    ...createInterstitialScheduler({ ...context, ads }, allowanceFlow),
+    openAdStore,
     rewardedAdStore,
     watchRewardedAd,
   }

@@ -31,6 +31,8 @@ export function createLaunchFlow(
     const url = launchLinks.consumeUrl()
     if (url !== null) pendingLink = { url, expiresAt: clock.now() + LINK_TIMEOUT_MS }
     if (navigatorCount === 0 || appLifecycle.getStatus() !== 'active') return
+    // Behind an ad, the microphone would open, or a countdown would run, unseen.
+    if (adFlow.openAdStore.getState()) return
     const link = pendingLink
     pendingLink = null
     if (link && clock.now() <= link.expiresAt) runRequest(parseLaunchLink(link.url))
@@ -51,6 +53,7 @@ export function createLaunchFlow(
 
   launchLinks.onUrlReceived(processPendingLink)
   appLifecycle.onChange(processPendingLink)
+  adFlow.openAdStore.subscribe(processPendingLink)
 
   return {
     attachNavigator() {

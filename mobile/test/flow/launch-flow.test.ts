@@ -258,3 +258,42 @@ describe('a repeat link', () => {
     expect(getDraft(runtime).transcript).toBe('Tell Mom that')
   })
 })
+
+describe.each([
+  ['a rewarded ad', ({ adFlow }) => void adFlow.watchRewardedAd()],
+  [
+    'an interstitial',
+    ({ adFlow, appLifecycle }) => {
+      for (let index = 0; index < 3; index += 1) adFlow.scheduleInterstitial()
+      appLifecycle.setStatus('background')
+      appLifecycle.setStatus('active')
+    },
+  ],
+])('with %s', (_description, openAd) => {
+  async function mountAppWithOpenAd() {
+    const showAd = vi.fn(({ onOpen }) => {
+      onOpen()
+      return new Promise((resolve) => setTimeout(resolve, 5_000, 'closed'))
+    })
+    const runtime = await mountApp({ ads: { showRewarded: showAd, maybeShowInterstitial: showAd } })
+    openAd(runtime)
+    await vi.advanceTimersByTimeAsync(1_000)
+    return runtime
+  }
+
+  test('a link waits until the ad has closed', async () => {
+    const { recognizer } = await mountAppWithOpenAd()
+    deliverLink(LISTEN_LINK)
+    expect(recognizer.startRecognition).not.toHaveBeenCalled()
+    await vi.advanceTimersByTimeAsync(5_000)
+    expect(recognizer.startRecognition).toHaveBeenCalledOnce()
+  })
+
+  test('an open event after the ad has closed does not block links', async () => {
+    const { ads, recognizer } = await mountAppWithOpenAd()
+    await vi.advanceTimersByTimeAsync(5_000)
+    ads.showRewarded.mock.lastCall[0].onOpen()
+    deliverLink(LISTEN_LINK)
+    expect(recognizer.startRecognition).toHaveBeenCalledOnce()
+  })
+})
