@@ -40,3 +40,14 @@ test('a command completes while storage is full', async ({ app, page }) => {
   await expect(page.getByText(/^Couldn’t save/)).toBeVisible()
   await expect.poll(() => app.getOpenedUrls()).toEqual(['tel:+14155550101'])
 })
+
+test('a discarded draft cannot be reopened by navigating forward', async ({ app, page }) => {
+  await app.launch()
+  await app.speak('Call Mom')
+  await expect(app.getButton('Call')).toBeVisible()
+  await page.goBack()
+  await app.getButton('Discard').click()
+  await page.goForward()
+  await expect(page).toHaveURL(`${app.appUrl}/`)
+  await expect(app.getButton('Call')).toBeHidden()
+})

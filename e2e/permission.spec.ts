@@ -12,3 +12,8 @@ test('the Permission screen clears on return from system settings', async ({ app
   await app.setControls('recognizer', { permission: 'granted' })
   await expect(page.getByText('Sayso needs to hear you')).toBeHidden()
 })
+
+test('the contacts Permission screen closes when access is already granted', async ({ app }) => {
+  await app.launch({ path: '/permission', controls: { contacts: { permission: 'granted' } } })
+  await expect(app.getButton('Microphone')).toBeVisible()
+})

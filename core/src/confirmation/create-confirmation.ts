@@ -42,7 +42,9 @@ export function createConfirmation(
     usesChatPicker: false,
     recipientInput: '',
     messageText,
-    textVersions: isRephrased ? { exact: exactText, rephrased: messageText } : null,
+    textVersions: isRephrased
+      ? { exact: exactText, rephrased: messageText, selected: 'rephrased' }
+      : null,
   }
 
   if (spokenTarget)

@@ -71,13 +71,16 @@ export function selectChannel(
   return person ? selectPerson(updated, person, context) : updated
 }
 
-/** Switches between the exact words and the rephrased text, which keeps the user's edits. */
+/** Switches between the exact words and the rephrased text. Each version keeps its own edits. */
 export function toggleExactText(confirmation: Confirmation): Confirmation {
   const { messageText, textVersions } = confirmation
   if (!textVersions) return confirmation
-  const { exact, rephrased } = textVersions
-  if (messageText === exact) return { ...confirmation, messageText: rephrased }
-  return { ...confirmation, messageText: exact, textVersions: { exact, rephrased: messageText } }
+  const selected = textVersions.selected === 'exact' ? 'rephrased' : 'exact'
+  return {
+    ...confirmation,
+    messageText: textVersions[selected],
+    textVersions: { ...textVersions, [textVersions.selected]: messageText, selected },
+  }
 }
 
 function findMessengerForTarget(target: Target, defaultMessenger: Messenger): Messenger {

@@ -60,7 +60,13 @@ export const confirmationSchema = v.object({
   recipientInput: v.string(),
   messageText: v.string(),
   /** The two versions that `messageText` can switch between. Null when it was not rephrased. */
-  textVersions: v.nullable(v.object({ exact: v.string(), rephrased: v.string() })),
+  textVersions: v.nullable(
+    v.object({
+      exact: v.string(),
+      rephrased: v.string(),
+      selected: v.picklist(['exact', 'rephrased']),
+    })
+  ),
 })
 export type Confirmation = v.InferOutput<typeof confirmationSchema>
 

@@ -48,6 +48,15 @@ describe('toggleExactText', () => {
     expect(toggleExactText(confirmRephrasedMessage()).messageText).toBe('I love her')
   })
 
+  test('keeps the edits of both versions', () => {
+    const exact = toggleExactText({ ...confirmRephrasedMessage(), messageText: 'I love you so' })
+    const rephrased = toggleExactText({ ...exact, messageText: 'I love her!' })
+    expect([rephrased.messageText, toggleExactText(rephrased).messageText]).toEqual([
+      'I love you so',
+      'I love her!',
+    ])
+  })
+
   test('restores the edited text when toggled back', () => {
     const confirmation = { ...confirmRephrasedMessage(), messageText: 'I love you so much' }
     expect(toggleExactText(toggleExactText(confirmation)).messageText).toBe('I love you so much')

@@ -2,7 +2,8 @@ import type { Channel } from '@sayso/core/command'
 import type { Confirmation } from '@sayso/core/confirmation'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-export type HandoffFailure = 'copy-failed' | 'open-failed'
+/** `call-not-started` usually means that the user cancelled iOS's call prompt, so it is no error. */
+export type HandoffFailure = 'call-not-started' | 'copy-failed' | 'open-failed'
 
 export interface ConfirmationState {
   status: 'closed' | 'open' | 'handing-off'

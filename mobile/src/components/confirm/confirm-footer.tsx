@@ -48,7 +48,12 @@ export function ConfirmFooter({ onTypeTarget }: { onTypeTarget(): void }): React
   const isUnreachable = blocker !== null && blocker.field !== 'text'
   return (
     <>
-      {problem && <Callout variant="error" message={t(`confirm.problem.${problem}`, values)} />}
+      {problem && (
+        <Callout
+          variant={problem === 'call-not-started' ? 'info' : 'error'}
+          message={t(`confirm.problem.${problem}`, values)}
+        />
+      )}
       {isUnreachable ? <FallbackButton variant="primary" /> : <AcceptButton isDisabled={!plan} />}
       {remainingStep && <Footnote text={t(`confirm.remainingStep.${remainingStep}`, values)} />}
       {blocker?.field === 'target' && (

@@ -21,7 +21,7 @@ export function MessageEditor(): ReactNode {
   const [isFocused, setFocused] = useState(false)
   // Decided once, so that the font does not change while the user types.
   const [isLongText] = useState(messageText.length > MAX_LARGE_FONT_LENGTH)
-  const isExact = messageText === textVersions?.exact
+  const isExact = textVersions?.selected === 'exact'
   return (
     <Card className={isFocused ? 'border-primary' : 'border-input'}>
       <TextInput

@@ -1,5 +1,5 @@
-import { router } from 'expo-router'
-import { useEffect, type ReactNode } from 'react'
+import { router, useFocusEffect } from 'expo-router'
+import { useCallback, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { Screen } from '@/components/screen/screen'
@@ -12,9 +12,11 @@ export function ContactsPermissionScreen(): ReactNode {
     useRuntime().stores.permissions,
     ({ contacts }) => contacts === 'granted' || contacts === 'limited'
   )
-  useEffect(() => {
-    if (hasAccess) router.back()
-  }, [hasAccess])
+  useFocusEffect(
+    useCallback(() => {
+      if (hasAccess) router.back()
+    }, [hasAccess])
+  )
 
   return (
     <Screen

@@ -12,6 +12,7 @@ import type { ContactIndexFlow } from '../contact-index-flow'
 import type { FlowContext } from '../flow-context'
 import type { PermissionFlow } from '../permission-flow'
 import { getConfirmationContext } from './confirmation-context'
+import { createDraftIfAbsent, saveConfirmation } from './confirmation-draft'
 import { createCountdown } from './countdown'
 import { createHandoffRunner } from './handoff-runner'
 
@@ -32,6 +33,8 @@ export interface ConfirmationFlow {
   acceptConfirmation(): Promise<void>
   /** Keeps the draft. Has no effect when Confirm is closed. */
   closeConfirmation(): void
+  /** Like `closeConfirmation`, for a screen that the navigator is already removing. */
+  endSession(): void
   stopCountdown(): void
 }
 
@@ -39,7 +42,7 @@ export function createConfirmationFlow(
   context: FlowContext,
   flows: { adFlow: AdFlow; contactIndexFlow: ContactIndexFlow; permissionFlow: PermissionFlow }
 ): ConfirmationFlow {
-  const { appLifecycle, clock, linkOpener, navigator, stores } = context
+  const { appLifecycle, linkOpener, navigator, stores } = context
   const store = stores.confirmation
   const countdown = createCountdown(context, flows.permissionFlow, acceptConfirmation)
   const handoffRunner = createHandoffRunner(context)
@@ -96,15 +99,13 @@ export function createConfirmationFlow(
   }
 
   function applyEdit(edit: ConfirmationEdit): void {
-    const { confirmation: current, sourceId, status } = store.getState()
+    const { confirmation: current, status } = store.getState()
     if (!current || status !== 'open') return
     const confirmation = edit(current, getConfirmationContext(context))
     store.setState({ confirmation })
 
-    const { draft } = stores.draft.getState()
-    if (draft?.id !== sourceId || draft.state !== 'confirming') return
-    const updatedAt = new Date(clock.now()).toISOString()
-    stores.draft.setState({ draft: { ...draft, confirmation, updatedAt } })
+    if (confirmation.messageText !== current.messageText) createDraftIfAbsent(context, confirmation)
+    saveConfirmation(context, confirmation)
   }
 
   async function acceptConfirmation(): Promise<void> {
@@ -128,15 +129,19 @@ export function createConfirmationFlow(
       const unavailableChannels = [...store.getState().unavailableChannels, confirmation.channel]
       store.setState({ status: 'open', unavailableChannels })
     } else {
-      store.setState({ status: 'open', failure: result === 'declined' ? null : result })
+      store.setState({ status: 'open', failure: result })
     }
   }
 
   function closeConfirmation(): void {
     if (store.getState().status === 'closed') return
+    endSession()
+    navigator.dismissModals()
+  }
+
+  function endSession(): void {
     countdown.stop()
     store.setState({ status: 'closed' })
-    navigator.dismissModals()
   }
 
   function isSessionActive(sessionId: number): boolean {
@@ -157,6 +162,7 @@ export function createConfirmationFlow(
     editConfirmation,
     acceptConfirmation,
     closeConfirmation,
+    endSession,
     stopCountdown: countdown.stop,
   }
 }

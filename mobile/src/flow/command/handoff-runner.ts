@@ -2,8 +2,7 @@ import type { HandoffPlan } from '@sayso/core/confirmation'
 import type { HandoffFailure } from '@/stores/confirmation-store'
 import type { FlowContext } from '../flow-context'
 
-/** `declined` means that the user cancelled the system's call prompt. */
-type HandoffResult = 'opened' | 'unavailable' | 'declined' | HandoffFailure
+type HandoffResult = 'opened' | 'unavailable' | HandoffFailure
 
 /** No method rejects. */
 interface HandoffRunner {
@@ -50,7 +49,7 @@ export function createHandoffRunner(context: FlowContext): HandoffRunner {
       return 'opened'
     } catch {
       const isSystemCall = command.channel === 'phone' || command.channel === 'facetime'
-      return isSystemCall && linkOpener.getPlatform() === 'ios' ? 'declined' : 'open-failed'
+      return isSystemCall && linkOpener.getPlatform() === 'ios' ? 'call-not-started' : 'open-failed'
     }
   }
 

@@ -147,6 +147,24 @@ describe('repeatCommand', () => {
     expect(getDraft(runtime)).toEqual(draft)
   })
 
+  test('keeps edited text as a counted draft', () => {
+    runtime.commandFlow.repeatCommand(entry.id)
+    editText('I am')
+    editText('I am inside')
+    runtime.commandFlow.closeConfirmation()
+    expect(getDraft(runtime)).toMatchObject({
+      state: 'confirming',
+      confirmation: { messageText: 'I am inside' },
+    })
+  })
+
+  test('deletes the draft of edited text after the handoff', async () => {
+    runtime.commandFlow.repeatCommand(entry.id)
+    editText('I am inside')
+    await runtime.confirmationFlow.acceptConfirmation()
+    expect(getDraft(runtime)).toBeNull()
+  })
+
   test('shows a notice for an unknown id and counts nothing', () => {
     runtime.commandFlow.repeatCommand('unknown-id')
     expect(runtime.stores.notice.getState().code).toBe('repeatNotFound')
@@ -165,6 +183,14 @@ describe('repeatCommand', () => {
     expect(runtime.navigator.showSpeak).toHaveBeenCalledOnce()
     expect(runtime.navigator.showConfirm).not.toHaveBeenCalled()
   })
+})
+
+test('an edit is saved after the open draft has expired', async () => {
+  await submitTranscript(runtime, 'Text Mom that I am late')
+  vi.setSystemTime(Date.now() + 25 * 3_600_000)
+  runtime.appLifecycle.setStatus('active')
+  editText('I am home')
+  expect(getDraft(runtime).confirmation.messageText).toBe('I am home')
 })
 
 describe('isSureCall', () => {

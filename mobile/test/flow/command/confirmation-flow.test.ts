@@ -151,7 +151,7 @@ describe('a failed handoff', () => {
   test.each([
     ['openUrl', 'ios', 'Text Anna hello', 'open-failed'],
     ['openUrl', 'android', 'Call Mom', 'open-failed'],
-    ['openUrl', 'ios', 'Call Mom', null],
+    ['openUrl', 'ios', 'Call Mom', 'call-not-started'],
     ['composeSms', 'android', 'Text Anna that it is 50% off', 'open-failed'],
     ['copyText', 'ios', 'Text Anna on Signal hello', 'copy-failed'],
   ])('in %s on %s for "%s" is undone with failure=%s', async (method, platform, text, failure) => {

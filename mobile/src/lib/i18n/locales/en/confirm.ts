@@ -105,6 +105,7 @@ export const confirm = {
     'invalid-phone': 'Sayso dials only plain numbers, without *, # or letters',
     'invalid-email': 'This e-mail address isn’t complete',
     'text-too-long': 'Shorten the text to {{limit, number}} characters',
+    'call-not-started': 'The call didn’t start',
     'open-failed': '{{app}} didn’t open. Nothing is lost, so try again.',
     'copy-failed': 'The text couldn’t be copied for {{app}}. Try again.',
   },
