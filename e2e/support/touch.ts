@@ -11,7 +11,9 @@ export async function createTouchInput(page) {
   }
 }
 
+/** Waits until the element accepts input. */
 export async function getCenter(locator) {
+  await locator.hover({ trial: true })
   const box = await locator.boundingBox()
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 }
 }

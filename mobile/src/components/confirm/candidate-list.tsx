@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { Pressable } from 'react-native'
 import { Card, CardDivider } from '@/components/ui/card'
 import { Icon } from '@/components/ui/icon'
+import { addTouchLock } from '@/lib/touch-lock'
 import { describeRelation, getTargetLabel } from './labels'
 import { PersonSummary, type PersonSummaryProps } from './person-summary'
 import { useCommandDetails, useConfirmationContext } from './use-confirmation'
@@ -47,7 +48,7 @@ export function ChoiceRow({
   ...summary
 }: PersonSummaryProps & { onPress(): void }): ReactNode {
   return (
-    <Pressable role="button" onPress={onPress} className="active:bg-muted">
+    <Pressable role="button" onPress={addTouchLock(onPress)} className="active:bg-muted">
       <PersonSummary {...summary}>
         <Icon icon={ChevronRight} color="muted-foreground" />
       </PersonSummary>

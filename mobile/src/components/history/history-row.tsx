@@ -8,6 +8,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { CHANNEL_ICONS } from '@/components/channel/channel-icons'
 import { Icon } from '@/components/ui/icon'
 import { mergeClassNames } from '@/lib/merge-class-names'
+import { addTouchLock } from '@/lib/touch-lock'
 import { useRuntime } from '@/lib/use-runtime'
 import type { HistoryEntry } from '@/stores/history-store'
 import { EntrySummary } from './entry-summary'
@@ -67,7 +68,7 @@ export const HistoryRow = memo(function HistoryRow({
               <Pressable
                 role="button"
                 aria-label={t('history.deleteEntry', { name: entry.contactName, time })}
-                onPress={deleteEntry}
+                onPress={addTouchLock(deleteEntry)}
                 className="justify-center active:opacity-70">
                 <RoundIcon icon={Trash} color="destructive" />
               </Pressable>

@@ -7,12 +7,16 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useStore } from 'zustand'
 import { useNavigationTheme } from '@/lib/theme/use-navigation-theme'
 import { useThemePreference } from '@/lib/theme/use-theme-preference'
+import { lockTouches } from '@/lib/touch-lock'
 import { useRuntime } from '@/lib/use-runtime'
 
 const MODAL_OPTIONS = { presentation: 'fullScreenModal', animation: 'slide_from_bottom' } as const
 
+/** `blur` fires when a modal opens, and `beforeRemove` when it closes. */
+const TRANSITION_LISTENERS = { blur: lockTouches, beforeRemove: lockTouches }
+
 export function RootNavigator(): ReactNode {
-  const { launchFlow, stores } = useRuntime()
+  const { confirmationFlow, launchFlow, stores } = useRuntime()
   useEffect(() => launchFlow.attachNavigator(), [launchFlow])
   useThemePreference(useStore(stores.settings, (settings) => settings.theme))
   useEffect(() => SplashScreen.hide(), [])
@@ -21,9 +25,13 @@ export function RootNavigator(): ReactNode {
     <GestureHandlerRootView>
       <ThemeProvider value={theme}>
         <StatusBar style={theme.dark ? 'light' : 'dark'} />
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack screenOptions={{ headerShown: false }} screenListeners={TRANSITION_LISTENERS}>
           <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="confirm" options={MODAL_OPTIONS} />
+          <Stack.Screen
+            name="confirm"
+            options={MODAL_OPTIONS}
+            listeners={{ beforeRemove: confirmationFlow.endSession }}
+          />
           <Stack.Screen name="plans" options={MODAL_OPTIONS} />
           <Stack.Screen name="permission" options={MODAL_OPTIONS} />
         </Stack>

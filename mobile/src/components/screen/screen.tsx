@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
-import { KeyboardAvoidingView, View } from 'react-native'
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
+import { useIsTouchLocked } from '@/lib/touch-lock'
 import { NoticeSnackbar } from './notice-snackbar'
 
 /** Titles are already large, and they share a row with a control. */
@@ -21,10 +22,15 @@ interface ScreenProps {
 /** The frame of every screen: safe area, keyboard avoidance, title row and notices. */
 export function Screen({ title, accessory, closeButton, children }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets()
+  const isTouchLocked = useIsTouchLocked()
   return (
     <View
+      collapsable={false}
       className="flex-1 bg-background"
-      style={{ paddingTop: insets.top, paddingBottom: closeButton ? insets.bottom : 0 }}>
+      style={[
+        { paddingTop: insets.top, paddingBottom: closeButton ? insets.bottom : 0 },
+        isTouchLocked && styles.touchLocked,
+      ]}>
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         <View className="min-h-16 flex-row items-center gap-3 px-4 py-2">
           <Text
@@ -46,3 +52,5 @@ export function Screen({ title, accessory, closeButton, children }: ScreenProps)
     </View>
   )
 }
+
+const styles = StyleSheet.create({ touchLocked: { pointerEvents: 'box-only' } })

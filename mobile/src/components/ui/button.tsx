@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { ActivityIndicator, Pressable, type PressableProps } from 'react-native'
 import { mergeClassNames } from '@/lib/merge-class-names'
 import { useTheme } from '@/lib/theme/use-theme'
+import { addTouchLock } from '@/lib/touch-lock'
 import { Icon } from './icon'
 import { Text, type TextColor } from './text'
 
@@ -52,6 +53,7 @@ export function Button({
   isLoading = false,
   disabled,
   className,
+  onPress,
   ...props
 }: ButtonProps): ReactNode {
   const { colors } = useTheme()
@@ -66,6 +68,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       className={mergeClassNames(getButtonClassName({ variant, size, disabled }), className)}
+      onPress={addTouchLock(onPress)}
       {...props}>
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isLoading && <Icon icon={icon} size={iconSize} color={color} />}

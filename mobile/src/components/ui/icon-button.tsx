@@ -2,6 +2,7 @@ import { cva } from 'class-variance-authority'
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
 import { Pressable } from 'react-native'
+import { addTouchLock } from '@/lib/touch-lock'
 import { Icon } from './icon'
 
 const getIconButtonClassName = cva(
@@ -29,7 +30,7 @@ export function IconButton({
     <Pressable
       role="button"
       aria-label={label}
-      onPress={onPress}
+      onPress={addTouchLock(onPress)}
       className={getIconButtonClassName({ variant })}>
       <Icon icon={icon} color={variant === 'filled' ? 'foreground' : 'muted-foreground'} />
     </Pressable>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
+import { addTouchLock } from '@/lib/touch-lock'
 import { Text } from './text'
 
 interface SnackbarProps {
@@ -16,7 +17,7 @@ export function Snackbar({ message, action }: SnackbarProps): ReactNode {
       {action && (
         <Pressable
           role="button"
-          onPress={action.onPress}
+          onPress={addTouchLock(action.onPress)}
           className="justify-center self-stretch px-4 active:opacity-70">
           <Text variant="bodySemibold" color="background">
             {action.label}
