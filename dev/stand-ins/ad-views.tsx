@@ -40,7 +40,7 @@ function InterstitialAd({ ad }: { ad: OpenAd }): ReactNode {
       icon={Megaphone}
       title={AD_TITLES.interstitial}
       body="A stand-in for the ad network.">
-      <Button label="Close ad" onPress={() => ad.close('closed')} />
+      <Button label="Close ad" onPress={() => ad.closeAd('closed')} />
     </EmptyState>
   )
 }
@@ -60,9 +60,9 @@ function RewardedAd({ ad }: { ad: OpenAd }): ReactNode {
       title={AD_TITLES.rewarded}
       body={isFinished ? 'Watched to the end.' : `The reward is yours in ${remainingSeconds} s.`}>
       {isFinished ? (
-        <Button label="Collect reward" onPress={() => ad.close('completed')} />
+        <Button label="Collect reward" onPress={() => ad.closeAd('completed')} />
       ) : (
-        <Button variant="outline" label="Close early" onPress={() => ad.close('closed')} />
+        <Button variant="outline" label="Close early" onPress={() => ad.closeAd('closed')} />
       )}
     </EmptyState>
   )

@@ -23,7 +23,7 @@ export const adControls = createControlStore<AdControls>('ads', {
 
 export interface OpenAd {
   kind: 'interstitial' | 'rewarded'
-  close(result: RewardedResult): void
+  closeAd(result: RewardedResult): void
 }
 
 /** The full-screen ad that `AdOverlay` renders. */
@@ -61,10 +61,10 @@ async function loadAd(signal?: AbortSignal): Promise<void> {
 
 function presentAd(kind: OpenAd['kind']): Promise<RewardedResult> {
   return new Promise((resolve) => {
-    function close(result: RewardedResult): void {
+    function closeAd(result: RewardedResult): void {
       openAdStore.setState({ ad: null })
       resolve(result)
     }
-    openAdStore.setState({ ad: { kind, close } })
+    openAdStore.setState({ ad: { kind, closeAd } })
   })
 }

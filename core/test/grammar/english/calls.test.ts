@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest'
 import { parseCommand } from '../../../src/grammar/index.ts'
 
-const parse = (transcript: string) => parseCommand(transcript, 'en')
+const parseEnglish = (transcript: string) => parseCommand(transcript, 'en')
 
 it.each([
   ['Hey can you ring my mum please', 'mum'],
@@ -39,7 +39,11 @@ it.each([
   ['call IT support', 'IT support'],
   ["call mom's", "mom's"],
 ])('finds the recipient in %j', (transcript, contactQuery) => {
-  expect(parse(transcript)).toMatchObject({ action: 'call', contactQuery, hasIgnoredWords: false })
+  expect(parseEnglish(transcript)).toMatchObject({
+    action: 'call',
+    contactQuery,
+    hasIgnoredWords: false,
+  })
 })
 
 it.each([
@@ -51,7 +55,7 @@ it.each([
   ['Call Dad at home, no, at work', 'Dad', 'work'],
   ["call the doctor's office", 'doctor', 'work'],
 ])('finds the number label in %j', (transcript, contactQuery, numberLabel) => {
-  expect(parse(transcript)).toMatchObject({ contactQuery, numberLabel })
+  expect(parseEnglish(transcript)).toMatchObject({ contactQuery, numberLabel })
 })
 
 it.each([
@@ -65,7 +69,7 @@ it.each([
   ['give Oscar a video call', 'Oscar', false],
   ['FaceTime Anna no video', 'Anna', true],
 ])('chooses FaceTime video or audio for %j', (transcript, contactQuery, isAudioOnly) => {
-  expect(parse(transcript)).toMatchObject({ action: 'facetime', contactQuery, isAudioOnly })
+  expect(parseEnglish(transcript)).toMatchObject({ action: 'facetime', contactQuery, isAudioOnly })
 })
 
 it.each([
@@ -74,7 +78,7 @@ it.each([
   ['make a Viber call to grandma', 'grandma', 'viber'],
   ['video call Tess on Telegram', 'Tess', 'telegram'],
 ])('finds the messenger in %j', (transcript, contactQuery, callMessenger) => {
-  expect(parse(transcript)).toMatchObject({ contactQuery, callMessenger })
+  expect(parseEnglish(transcript)).toMatchObject({ contactQuery, callMessenger })
 })
 
 it.each([
@@ -86,7 +90,7 @@ it.each([
   ['Call Mom not Dad', 'Mom'],
   ['call mom later', 'mom'],
 ])('reports the unused words of %j', (transcript, contactQuery) => {
-  expect(parse(transcript)).toMatchObject({ contactQuery, hasIgnoredWords: true })
+  expect(parseEnglish(transcript)).toMatchObject({ contactQuery, hasIgnoredWords: true })
 })
 
 it.each([
@@ -97,7 +101,7 @@ it.each([
   ['Call +1 (202) 555-0143 please', '+12025550143'],
   ['Call 555 0123 no wait 555 0124', '5550124'],
 ])('reads the number in %j', (transcript, phoneNumber) => {
-  expect(parse(transcript)?.spokenTarget).toEqual({ kind: 'phone', value: phoneNumber })
+  expect(parseEnglish(transcript)?.spokenTarget).toEqual({ kind: 'phone', value: phoneNumber })
 })
 
 it.each([
@@ -112,13 +116,13 @@ it.each([
   ['Send Anna a text no wait call her', 'call', 'Anna'],
   ['Text Anna no wait call Anna', 'call', 'Anna'],
 ])('follows the self-correction in %j', (transcript, action, contactQuery) => {
-  expect(parse(transcript)).toMatchObject({ action, contactQuery })
+  expect(parseEnglish(transcript)).toMatchObject({ action, contactQuery })
 })
 
 it.each(['Contact Oscar', 'Try Oscar again', 'Get me Oscar', 'Get in touch with Oscar'])(
   'reads the vague %j as a call that must not run automatically',
   (transcript) => {
-    expect(parse(transcript)).toMatchObject({
+    expect(parseEnglish(transcript)).toMatchObject({
       action: 'call',
       contactQuery: 'Oscar',
       hasIgnoredWords: true,

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest'
 import { parseCommand } from '../../../src/grammar/index.ts'
 
-const parse = (transcript: string) => parseCommand(transcript, 'en')
+const parseEnglish = (transcript: string) => parseCommand(transcript, 'en')
 
 it.each([
   ["Shoot Marco a text that I'm parking", 'Marco', "I'm parking"],
@@ -85,7 +85,11 @@ it.each([
   ['send a message to Oscar to say hi to Anna', 'Oscar', 'to say hi to Anna'],
   ["tell my bank i'm traveling", 'bank', "i'm traveling"],
 ])('separates the name from the body in %j', (transcript, contactQuery, exactText) => {
-  expect(parse(transcript)).toMatchObject({ contactQuery, channel: null, body: { exactText } })
+  expect(parseEnglish(transcript)).toMatchObject({
+    contactQuery,
+    channel: null,
+    body: { exactText },
+  })
 })
 
 it.each([
@@ -116,7 +120,7 @@ it.each([
   ['Text Oscar I love you on Viber', 'viber', 'I love you'],
   ["I'm running late, send that to Oscar on WhatsApp", 'whatsapp', "I'm running late"],
 ])('finds the channel in %j', (transcript, channel, exactText) => {
-  expect(parse(transcript)).toMatchObject({ channel, body: { exactText } })
+  expect(parseEnglish(transcript)).toMatchObject({ channel, body: { exactText } })
 })
 
 it.each([
@@ -135,14 +139,14 @@ it.each([
   ['Tell Oscar Telegram is down', 'Telegram is down'],
   ["Tell Oscar I'll call him tonight on WhatsApp", "I'll call him tonight on WhatsApp"],
 ])('keeps the app name in the body of %j', (transcript, exactText) => {
-  expect(parse(transcript)).toMatchObject({ channel: null, body: { exactText } })
+  expect(parseEnglish(transcript)).toMatchObject({ channel: null, body: { exactText } })
 })
 
 it.each([
   ["Text Marco at work that I'm downstairs", 'work', "I'm downstairs"],
   ["Text Marco on his work phone I'm downstairs", 'work', "I'm downstairs"],
 ])('finds the number label in %j', (transcript, numberLabel, exactText) => {
-  expect(parse(transcript)).toMatchObject({ numberLabel, body: { exactText } })
+  expect(parseEnglish(transcript)).toMatchObject({ numberLabel, body: { exactText } })
 })
 
 it.each([
@@ -155,7 +159,7 @@ it.each([
   ['text 202 555 0143 10 minutes away', '2025550143', '10 minutes away'],
   ['Text 555-0143 5 more minutes', '5550143', '5 more minutes'],
 ])('separates the dictated target from the body in %j', (transcript, value, exactText) => {
-  expect(parse(transcript)).toMatchObject({ spokenTarget: { value }, body: { exactText } })
+  expect(parseEnglish(transcript)).toMatchObject({ spokenTarget: { value }, body: { exactText } })
 })
 
 it.each([
@@ -167,7 +171,7 @@ it.each([
   ['start a new email', ''],
   ['new message to Oscar', 'Oscar'],
 ])('finds no body in %j', (transcript, contactQuery) => {
-  expect(parse(transcript)).toMatchObject({ action: 'message', contactQuery, body: null })
+  expect(parseEnglish(transcript)).toMatchObject({ action: 'message', contactQuery, body: null })
 })
 
 it.each([
@@ -198,7 +202,7 @@ it.each([
   ['Tell Oscar to buy milk, I mean bread', 'Oscar', 'to buy bread'],
   ['Text Oscar turn left no wait right', 'Oscar', 'turn right'],
 ])('follows the self-correction in %j', (transcript, contactQuery, correctedText) => {
-  expect(parse(transcript)).toMatchObject({ contactQuery, body: { correctedText } })
+  expect(parseEnglish(transcript)).toMatchObject({ contactQuery, body: { correctedText } })
 })
 
 it.each([
@@ -227,5 +231,5 @@ it.each([
   ],
   ['Text Oscar you get one no second chances', 'you get one no second chances'],
 ])('finds no self-correction in %j', (transcript, correctedText) => {
-  expect(parse(transcript)?.body?.correctedText).toBe(correctedText)
+  expect(parseEnglish(transcript)?.body?.correctedText).toBe(correctedText)
 })

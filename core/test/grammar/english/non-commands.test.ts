@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest'
 import { parseCommand } from '../../../src/grammar/index.ts'
 
-const parse = (transcript: string) => parseCommand(transcript, 'en')
+const parseEnglish = (transcript: string) => parseCommand(transcript, 'en')
 
 it.each([
   "Please don't call Dad",
@@ -30,7 +30,7 @@ it.each([
   'give Mom a call never mind',
   "Call 911 no don't",
 ])('rejects the negated or cancelled %j', (transcript) => {
-  expect(parse(transcript)).toBeNull()
+  expect(parseEnglish(transcript)).toBeNull()
 })
 
 it.each([
@@ -84,5 +84,5 @@ it.each([
   'no call Oscar',
   'Never again, tell Oscar',
 ])('rejects %j', (transcript) => {
-  expect(parse(transcript)).toBeNull()
+  expect(parseEnglish(transcript)).toBeNull()
 })

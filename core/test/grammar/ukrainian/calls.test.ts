@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest'
 import { parseCommand } from '../../../src/grammar/index.ts'
 
-const parse = (transcript: string) => parseCommand(transcript, 'uk')
+const parseUkrainian = (transcript: string) => parseCommand(transcript, 'uk')
 
 it.each([
   ['Подзвони, будь ласка, бабусі.', 'бабусі'],
@@ -34,7 +34,11 @@ it.each([
   ['Подзвони у швидку', 'швидку'],
   ['Подзвони Назару з роботи', 'Назару з роботи'],
 ])('finds the recipient in %j', (transcript, contactQuery) => {
-  expect(parse(transcript)).toMatchObject({ action: 'call', contactQuery, hasIgnoredWords: false })
+  expect(parseUkrainian(transcript)).toMatchObject({
+    action: 'call',
+    contactQuery,
+    hasIgnoredWords: false,
+  })
 })
 
 it.each([
@@ -43,7 +47,7 @@ it.each([
   ['Набери робочий номер Остапа', 'Остапа', 'work'],
   ['Подзвони Назару на мобілку', 'Назару', 'mobile'],
 ])('finds the number label in %j', (transcript, contactQuery, numberLabel) => {
-  expect(parse(transcript)).toMatchObject({ contactQuery, numberLabel })
+  expect(parseUkrainian(transcript)).toMatchObject({ contactQuery, numberLabel })
 })
 
 it.each([
@@ -55,7 +59,11 @@ it.each([
   ['Набери по фейс тайму сестру', 'сестру', false],
   ['Аудіодзвінок по фейстайму мамі', 'мамі', true],
 ])('chooses FaceTime video or audio for %j', (transcript, contactQuery, isAudioOnly) => {
-  expect(parse(transcript)).toMatchObject({ action: 'facetime', contactQuery, isAudioOnly })
+  expect(parseUkrainian(transcript)).toMatchObject({
+    action: 'facetime',
+    contactQuery,
+    isAudioOnly,
+  })
 })
 
 it.each([
@@ -64,14 +72,14 @@ it.each([
   ['Подзвони мамі по відео у вайбері', 'мамі', 'viber'],
   ['Зроби відеодзвінок у телеграмі Назару', 'Назару', 'telegram'],
 ])('finds the messenger in %j', (transcript, contactQuery, callMessenger) => {
-  expect(parse(transcript)).toMatchObject({ contactQuery, callMessenger })
+  expect(parseUkrainian(transcript)).toMatchObject({ contactQuery, callMessenger })
 })
 
 it.each([
   ['Подзвони мамі завтра', 'мамі'],
   ['Подзвони Назару і скажи що я не прийду', 'Назару'],
 ])('reports the unused words of %j', (transcript, contactQuery) => {
-  expect(parse(transcript)).toMatchObject({ contactQuery, hasIgnoredWords: true })
+  expect(parseUkrainian(transcript)).toMatchObject({ contactQuery, hasIgnoredWords: true })
 })
 
 it.each([
@@ -80,14 +88,14 @@ it.each([
   ['Подзвони на 103', '103'],
   ['набери сто два', '102'],
 ])('reads the number in %j', (transcript, phoneNumber) => {
-  expect(parse(transcript)?.spokenTarget).toEqual({ kind: 'phone', value: phoneNumber })
+  expect(parseUkrainian(transcript)?.spokenTarget).toEqual({ kind: 'phone', value: phoneNumber })
 })
 
 it.each([
   ['Подзвони мамі ой ні татові', 'call', 'татові'],
   ['Подзвони мамі, тобто бабусі', 'call', 'бабусі'],
 ])('follows the self-correction in %j', (transcript, action, contactQuery) => {
-  expect(parse(transcript)).toMatchObject({ action, contactQuery })
+  expect(parseUkrainian(transcript)).toMatchObject({ action, contactQuery })
 })
 
 it.each([
@@ -95,9 +103,9 @@ it.each([
   'Подзвони не мамі а татові',
   'Подзвони татові а не мамі',
 ])('skips the excluded person in %j', (transcript) => {
-  expect(parse(transcript)).toMatchObject({ action: 'call', contactQuery: 'татові' })
+  expect(parseUkrainian(transcript)).toMatchObject({ action: 'call', contactQuery: 'татові' })
 })
 
 it('keeps a call whose reason has a negation', () => {
-  expect(parse('Подзвони мамі бо вона не відповідає')?.contactQuery).toBe('мамі')
+  expect(parseUkrainian('Подзвони мамі бо вона не відповідає')?.contactQuery).toBe('мамі')
 })

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest'
 import { parseCommand } from '../../../src/grammar/index.ts'
 
-const parse = (transcript: string) => parseCommand(transcript, 'uk')
+const parseUkrainian = (transcript: string) => parseCommand(transcript, 'uk')
 
 it.each([
   ["Напиши Остапу я вже під'їжджаю", 'Остапу', "я вже під'їжджаю"],
@@ -81,7 +81,11 @@ it.each([
   ['Напиши Любові Іванівні що я захворів', 'Любові Іванівні', 'я захворів'],
   ['напиши кості що я тут', 'кості', 'я тут'],
 ])('separates the name from the body in %j', (transcript, contactQuery, exactText) => {
-  expect(parse(transcript)).toMatchObject({ contactQuery, channel: null, body: { exactText } })
+  expect(parseUkrainian(transcript)).toMatchObject({
+    contactQuery,
+    channel: null,
+    body: { exactText },
+  })
 })
 
 it.each([
@@ -105,7 +109,7 @@ it.each([
   ['Напиши Назару що я вже вдома у вайбері', 'viber', 'я вже вдома'],
   ['Напиши Назару що рахунок готовий надішли на пошту', 'mail', 'рахунок готовий'],
 ])('finds the channel in %j', (transcript, channel, exactText) => {
-  expect(parse(transcript)).toMatchObject({ channel, body: { exactText } })
+  expect(parseUkrainian(transcript)).toMatchObject({ channel, body: { exactText } })
 })
 
 it.each([
@@ -120,18 +124,21 @@ it.each([
   ['Скажи Назару хай пише в телеграм', 'хай пише в телеграм'],
   ['Скажи Назару що мене нема у вайбері', 'мене нема у вайбері'],
 ])('keeps the app name in the body of %j', (transcript, exactText) => {
-  expect(parse(transcript)).toMatchObject({ channel: null, body: { exactText } })
+  expect(parseUkrainian(transcript)).toMatchObject({ channel: null, body: { exactText } })
 })
 
 it.each([['Напиши на 050 000 00 12 що я біля входу', '0500000012', 'я біля входу']])(
   'separates the dictated target from the body in %j',
   (transcript, value, exactText) => {
-    expect(parse(transcript)).toMatchObject({ spokenTarget: { value }, body: { exactText } })
+    expect(parseUkrainian(transcript)).toMatchObject({
+      spokenTarget: { value },
+      body: { exactText },
+    })
   }
 )
 
 it.each([['Напиши листа', '']])('finds no body in %j', (transcript, contactQuery) => {
-  expect(parse(transcript)).toMatchObject({ action: 'message', contactQuery, body: null })
+  expect(parseUkrainian(transcript)).toMatchObject({ action: 'message', contactQuery, body: null })
 })
 
 it.each([
@@ -142,7 +149,7 @@ it.each([
   ['Напиши Назару купи два ні три батони', 'Назару', 'купи три батони'],
   ['Напиши Назару буду через 10 хвилин ой через 20', 'Назару', 'буду через 20 хвилин'],
 ])('follows the self-correction in %j', (transcript, contactQuery, correctedText) => {
-  expect(parse(transcript)).toMatchObject({ contactQuery, body: { correctedText } })
+  expect(parseUkrainian(transcript)).toMatchObject({ contactQuery, body: { correctedText } })
 })
 
 it.each([
@@ -153,7 +160,7 @@ it.each([
   ['Напиши Назару до завтра вибач за сьогодні', 'до завтра вибач за сьогодні'],
   ['Напиши Назару що я сказав ні', 'я сказав ні'],
 ])('finds no self-correction in %j', (transcript, correctedText) => {
-  expect(parse(transcript)?.body?.correctedText).toBe(correctedText)
+  expect(parseUkrainian(transcript)?.body?.correctedText).toBe(correctedText)
 })
 
 it.each([
@@ -163,11 +170,11 @@ it.each([
   ['Напиши Остапу на пошту прийшла посилка', 'на пошту прийшла посилка'],
   ['Напиши Остапу що сказав лікар?', 'що сказав лікар?'],
 ])('keeps the first words of the body in %j', (transcript, exactText) => {
-  expect(parse(transcript)).toMatchObject({ channel: null, body: { exactText } })
+  expect(parseUkrainian(transcript)).toMatchObject({ channel: null, body: { exactText } })
 })
 
 it('starts the body with the thanks that the verb stands for', () => {
-  expect(parse('Подякуй Ярині за квіти')?.body?.exactText).toBe('дякую за квіти')
+  expect(parseUkrainian('Подякуй Ярині за квіти')?.body?.exactText).toBe('дякую за квіти')
 })
 
 it.each([
@@ -176,5 +183,5 @@ it.each([
   ['Моїй сестрі напиши що я їду', 'сестрі'],
   ['Остапу Коваленку напиши що я їду', 'Остапу Коваленку'],
 ])('finds the recipient among particles or before the verb in %j', (transcript, contactQuery) => {
-  expect(parse(transcript)).toMatchObject({ contactQuery, body: { exactText: 'я їду' } })
+  expect(parseUkrainian(transcript)).toMatchObject({ contactQuery, body: { exactText: 'я їду' } })
 })

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest'
 import { parseCommand } from '../../../src/grammar/index.ts'
 
-const parse = (transcript: string) => parseCommand(transcript, 'uk')
+const parseUkrainian = (transcript: string) => parseCommand(transcript, 'uk')
 
 it.each([
   'Не дзвони мамі',
@@ -21,7 +21,7 @@ it.each([
   'Не кажи мамі що я тут',
   'FaceTime мамі ні скасуй',
 ])('rejects the negated or cancelled %j', (transcript) => {
-  expect(parse(transcript)).toBeNull()
+  expect(parseUkrainian(transcript)).toBeNull()
 })
 
 it.each([
@@ -69,5 +69,5 @@ it.each([
   'Попроси допомоги',
   'Попроси вибачення',
 ])('rejects %j', (transcript) => {
-  expect(parse(transcript)).toBeNull()
+  expect(parseUkrainian(transcript)).toBeNull()
 })

@@ -33,12 +33,14 @@ const FIRST_PERSON_ALTERNATIONS: [RegExp, string][] = [
 export function listParadigms(): Paradigm[] {
   return [
     ...IRREGULAR_VERBS.split(',').map(parseIrregularVerb),
-    ...[...VOWEL_STEM_VERBS].map((verb) => conjugate(verb, verb.slice(0, -2), 'є', 'й')),
-    ...[...SYLLABIC_IMPERATIVE_VERBS].map((verb) => conjugate(verb, verb.slice(0, -3), 'ить', 'и')),
+    ...[...VOWEL_STEM_VERBS].map((verb) => buildParadigm(verb, verb.slice(0, -2), 'є', 'й')),
+    ...[...SYLLABIC_IMPERATIVE_VERBS].map((verb) =>
+      buildParadigm(verb, verb.slice(0, -3), 'ить', 'и')
+    ),
     ...[...BARE_IMPERATIVE_VERBS].map(conjugateBareImperativeVerb),
     // кинути: кинь, but вимкнути: вимкни.
     ...[...NASAL_SUFFIX_VERBS].map((verb) =>
-      conjugate(verb, verb.slice(0, -3), 'е', /[иуюя]нути$/.test(verb) ? 'ь' : 'и')
+      buildParadigm(verb, verb.slice(0, -3), 'е', /[иуюя]нути$/.test(verb) ? 'ь' : 'и')
     ),
   ]
 }
@@ -50,7 +52,7 @@ export function listPrefixedParadigms(): Paradigm[] {
 
 /** Conjugates a verb in -увати or -ювати from `stem`, which ends in its у or ю. */
 export function conjugateSuffixedVerb(stem: string): Paradigm {
-  return conjugate(`${stem}вати`, stem, 'є', 'й')
+  return buildParadigm(`${stem}вати`, stem, 'є', 'й')
 }
 
 /** Lists every recognized form of `paradigm`. */
@@ -103,12 +105,12 @@ function buildThirdPlural(thirdSingular: string): string {
 
 function conjugateBareImperativeVerb(infinitive: string): Paradigm {
   const stem = infinitive.slice(0, -3)
-  return conjugate(infinitive, stem, 'ить', /[дтзслн]$/.test(stem) ? 'ь' : '')
+  return buildParadigm(infinitive, stem, 'ить', /[дтзслн]$/.test(stem) ? 'ь' : '')
 }
 
 function parseIrregularVerb(entry: string): Paradigm {
   const [infinitive = '', thirdSingular = '', imperative = '', ...past] = entry.trim().split(' ')
-  const regular = conjugate(infinitive, '', thirdSingular, imperative)
+  const regular = buildParadigm(infinitive, '', thirdSingular, imperative)
   const [pastMasculine = regular.pastMasculine, pastFeminine = regular.pastFeminine] = past
   return {
     ...regular,
@@ -118,7 +120,7 @@ function parseIrregularVerb(entry: string): Paradigm {
   }
 }
 
-function conjugate(
+function buildParadigm(
   infinitive: string,
   stem: string,
   thirdEnding: string,
