@@ -14,6 +14,9 @@ export interface Token {
 const TOKEN_PATTERN =
   /(?:\+(?=\d))?[\p{L}\p{N}](?:[\p{L}\p{N}\p{M}]|['_@&.-](?=[\p{L}\p{N}])|(?<=\d)[,:/](?=\d))*|(?<!\S)[:;]'?-?(?:[()]+|[DPp*/])(?!\S)|\S/gu
 
+// A run of whitespace or control characters, other than a single space.
+const IRREGULAR_WHITESPACE_PATTERN = /[\s\p{Cc}]{2,}|(?! )[\s\p{Cc}]/gu
+
 // NFC takes quadratic time on a run of combining marks. Unicode's stream-safe limit is 30.
 const EXCESS_MARKS_PATTERN = /(\p{M}{30})\p{M}+/gu
 
@@ -24,7 +27,7 @@ const EXCESS_MARKS_PATTERN = /(\p{M}{30})\p{M}+/gu
 export function normalizeTranscript(transcript: string): string {
   return transcript
     .replace(/[\p{Cs}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/gu, '')
-    .replace(/[\s\p{Cc}]+/gu, (whitespace) => whitespace.replace(/[^\n]/g, '') || ' ')
+    .replace(IRREGULAR_WHITESPACE_PATTERN, (whitespace) => whitespace.replace(/[^\n]/g, '') || ' ')
     .replace(EXCESS_MARKS_PATTERN, '$1')
     .normalize('NFC')
     .replace(/[‘’ʼ`´]/g, "'")
@@ -36,13 +39,18 @@ export function normalizeTranscript(transcript: string): string {
  * numbers such as "6:30" or "1,200.50" are one token each.
  */
 export function tokenize(text: string): Token[] {
-  return Array.from(text.matchAll(TOKEN_PATTERN), (match) => ({
-    text: match[0],
-    key: match[0].toLowerCase(),
-    kind: classifyToken(match[0]),
-    start: match.index,
-    end: match.index + match[0].length,
-  }))
+  // `matchAll` would clone the pattern on every call, which costs more than a short command's matching.
+  const tokens: Token[] = []
+  for (let match = TOKEN_PATTERN.exec(text); match; match = TOKEN_PATTERN.exec(text)) {
+    tokens.push({
+      text: match[0],
+      key: match[0].toLowerCase(),
+      kind: classifyToken(match[0]),
+      start: match.index,
+      end: match.index + match[0].length,
+    })
+  }
+  return tokens
 }
 
 function classifyToken(text: string): Token['kind'] {
