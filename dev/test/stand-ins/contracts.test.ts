@@ -20,8 +20,8 @@ describeAdsContract(() => {
   adControls.setState(adControls.getInitialState())
   return {
     ads: createFakeAds(createElement('Banner')),
-    completeAd: () => openAdStore.getState().ad.close('completed'),
-    closeAd: () => openAdStore.getState().ad.close('closed'),
+    completeAd: () => openAdStore.getState().ad.closeAd('completed'),
+    closeAd: () => openAdStore.getState().ad.closeAd('closed'),
     makeAdsUnavailable: () => adControls.setState({ availability: 'unavailable' }),
   }
 })
