@@ -30,6 +30,7 @@ export default defineConfig([
   ]),
   expoConfig,
   {
+    files: ['**/*.{js,mjs,ts,mts,tsx}'],
     settings: {
       'import/resolver': {
         typescript: { project: ['mobile/tsconfig.json'], noWarnOnMultipleProjects: true },

@@ -13,12 +13,18 @@ export default defineConfig({
   projects: [
     { name: 'tests', testMatch: '*.spec.ts' },
     { name: 'all-states', testMatch: 'screenshots/all-states.ts' },
-    { name: 'readme', testMatch: 'screenshots/readme.ts', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'readme',
+      testMatch: 'screenshots/readme.ts',
+      use: { deviceScaleFactor: 2, contextOptions: {} },
+    },
   ],
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     hasTouch: true,
+    // Without a GPU, the orb's animation takes most of a core. The orb's own tests turn motion on.
+    contextOptions: { reducedMotion: 'reduce' },
     launchOptions: { executablePath: findChromium() },
   },
 })

@@ -6,6 +6,8 @@ export default defineConfig({
   test: {
     include: ['{core,server,mobile,dev}/test/**/*.test.ts'],
     setupFiles: ['./vitest.setup.mts'],
+    maxWorkers: '100%',
+    reporters: 'dot',
     testTimeout: 30_000,
   },
 })

@@ -2,6 +2,8 @@ import { buildDictation } from '../dev/bench/support/dictation'
 import { expect, test } from './support/fixtures'
 import { createTouchInput, getCenter } from './support/touch'
 
+test.use({ contextOptions: { reducedMotion: 'no-preference' } })
+
 const CALL_MOM = {
   controls: { recognizer: { permission: 'granted', phrase: 'Call Mom', wordIntervalMs: 20 } },
 }

@@ -2,7 +2,7 @@
 // development or test code.
 import { execFileSync } from 'node:child_process'
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs'
-import { tmpdir } from 'node:os'
+import { availableParallelism, tmpdir } from 'node:os'
 import path from 'node:path'
 import { findSourceViolations } from './release-sources'
 
@@ -28,6 +28,8 @@ try {
 
 function exportRelease(): void {
   const expoArguments = ['export', '--source-maps', '--output-dir', outputDirectory]
+  // Metro's default leaves one of two cores idle.
+  expoArguments.push('--max-workers', String(availableParallelism()))
   if (!CAN_COMPILE_BYTECODE) expoArguments.push('--no-bytecode', '--no-minify')
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     cwd: MOBILE_DIRECTORY,

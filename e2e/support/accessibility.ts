@@ -1,10 +1,10 @@
-import AxeBuilder from '@axe-core/playwright'
-
 /** One line per axe violation on the current page. */
 export async function listAccessibilityViolations(page) {
-  // Legacy mode skips the extra blank page that axe needs only for cross-origin frames.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze()
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)
-  )
+  await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') })
+  return page.evaluate(async () => {
+    const { violations } = await globalThis.axe.run({ resultTypes: ['violations'] })
+    return violations.flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)
+    )
+  })
 }
