@@ -46,7 +46,8 @@ export const speakStates = [
     }),
     async open({ app, language }) {
       await app.orb.click()
-      await app.waitForTranscript(LONG_PHRASES[language])
+      // The rest is still being spoken, so the rays show a speaking volume.
+      await app.waitForTranscript(LONG_PHRASES[language].slice(0, 44))
     },
   },
   {
