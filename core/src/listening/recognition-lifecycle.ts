@@ -11,6 +11,9 @@ export function reconcileRecognition(transition: Transition): void {
   const orbStatus = state.orb.status
   const recognitionStatus = state.recognition?.status
 
+  if (recognitionStatus === 'stopping' && orbStatus !== 'awaiting-final') {
+    return updateRecognition(transition, { status: 'closing' })
+  }
   if (orbStatus === 'listening') {
     if (state.recognition === null && now >= state.retryAt) startRecognition(transition)
     return
@@ -21,8 +24,6 @@ export function reconcileRecognition(transition: Transition): void {
     effects.push({ type: 'stop-recognition' })
   } else if (recognitionStatus === 'open') {
     abortRecognition(transition)
-  } else if (recognitionStatus === 'stopping' && orbStatus !== 'awaiting-final') {
-    updateRecognition(transition, { status: 'closing' })
   } else if (state.recognition === null && state.isAudioAcquired) {
     state.isAudioAcquired = false
     effects.push({ type: 'release-audio' })

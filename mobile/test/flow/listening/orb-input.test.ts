@@ -156,6 +156,14 @@ describe('launch links', () => {
     expect(app.recognizer.startRecognition).toHaveBeenCalledOnce()
   })
 
+  test('the late final of a finished dictation does not enter the one that a link starts', async () => {
+    await app.startDictation('Call Mom')
+    app.tapOrb()
+    app.listeningFlow.startListening()
+    app.emitFinal('Call Mom')
+    expect(app.getText()).toBe('')
+  })
+
   test('a link while listening keeps the dictation', async () => {
     await app.startDictation('Call')
     app.listeningFlow.startListening()
