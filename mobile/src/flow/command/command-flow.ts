@@ -10,6 +10,7 @@ import { selectVisibleEntries } from '@/stores/history-store'
 import type { AllowanceFlow } from '../allowance-flow'
 import type { ContactIndexFlow } from '../contact-index-flow'
 import type { FlowContext } from '../flow-context'
+import { saveDraft } from '../save-draft'
 import { getConfirmationContext } from './confirmation-context'
 import type { ConfirmationFlow } from './confirmation-flow'
 
@@ -43,7 +44,7 @@ export function createCommandFlow(
   context: FlowContext,
   { allowanceFlow, confirmationFlow, contactIndexFlow }: CommandFlowDependencies
 ): CommandFlow {
-  const { clock, navigator, parseClient, stores } = context
+  const { navigator, parseClient, stores } = context
 
   async function submitDraft(signal: AbortSignal, options: SubmitOptions): Promise<SubmitResult> {
     const submittedDraft = stores.draft.getState().draft
@@ -75,8 +76,7 @@ export function createCommandFlow(
   ): SubmitResult {
     const isCounted = draft.state === 'confirming' || allowanceFlow.consumeCommand()
     const state = isCounted ? 'confirming' : 'parsed'
-    const updatedAt = new Date(clock.now()).toISOString()
-    stores.draft.setState({ draft: { ...draft, state, confirmation, updatedAt } })
+    saveDraft(context, { ...draft, state, confirmation })
     if (!isCounted) return 'limit-reached'
     confirmationFlow.openConfirmation(confirmation, { sourceId: draft.id, allowsAutoRun })
     return 'confirming'

@@ -1,5 +1,6 @@
 import { getTranscriptText, type Transcript } from '@sayso/core/listening'
 import type { FlowContext } from '../flow-context'
+import { saveDraft } from '../save-draft'
 import { createThrottle } from './throttle'
 
 const SAVE_INTERVAL_MS = 500
@@ -12,7 +13,8 @@ export interface DraftRecorder {
   flushPendingSave(): void
 }
 
-export function createDraftRecorder({ stores, clock, createUuid }: FlowContext): DraftRecorder {
+export function createDraftRecorder(context: FlowContext): DraftRecorder {
+  const { stores, createUuid } = context
   let draftId = createUuid()
 
   function writeDraft(transcript: Transcript): void {
@@ -22,15 +24,12 @@ export function createDraftRecorder({ stores, clock, createUuid }: FlowContext):
       if (stores.draft.getState().draft?.id === draftId) stores.draft.setState({ draft: null })
       return
     }
-    stores.draft.setState({
-      draft: {
-        id: draftId,
-        transcript: text,
-        segments: transcript.segments,
-        language: stores.settings.getState().language,
-        updatedAt: new Date(clock.now()).toISOString(),
-        state: 'recording',
-      },
+    saveDraft(context, {
+      id: draftId,
+      transcript: text,
+      segments: transcript.segments,
+      language: stores.settings.getState().language,
+      state: 'recording',
     })
   }
 
