@@ -1,4 +1,5 @@
 import { createContactIndexBuilder, type ContactIndex } from '@sayso/core/contacts'
+import { allowsAccess } from '@/stores/permission-store'
 import { getRegion } from './command/confirmation-context'
 import type { FlowContext } from './flow-context'
 
@@ -23,8 +24,7 @@ export function createContactIndexFlow(context: FlowContext): ContactIndexFlow {
   let wasInBackground = false
 
   function hasAccess(): boolean {
-    const permission = stores.permissions.getState().contacts
-    return permission === 'granted' || permission === 'limited'
+    return allowsAccess(stores.permissions.getState().contacts)
   }
 
   function reloadIndex(): void {

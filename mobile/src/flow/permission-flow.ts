@@ -1,5 +1,6 @@
 import type { ContactsPermission } from '@/ports/contacts'
 import type { SpeechPermission } from '@/ports/recognizer'
+import { allowsAccess } from '@/stores/permission-store'
 import type { FlowContext } from './flow-context'
 
 /** Keeps the permission store current. No method rejects: a failed call keeps the last value. */
@@ -59,7 +60,7 @@ export function createPermissionFlow(context: FlowContext): PermissionFlow {
     const permission = await (name === 'speech'
       ? requestSpeechPermission()
       : requestContactsPermission())
-    if (permission !== 'granted' && permission !== 'limited') await linkOpener.openSystemSettings()
+    if (!allowsAccess(permission)) await linkOpener.openSystemSettings()
   }
 
   // The user may be returning from system settings.

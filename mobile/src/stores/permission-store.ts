@@ -11,3 +11,7 @@ export type PermissionStore = StoreApi<PermissionState>
 export function createPermissionStore(): PermissionStore {
   return createStore<PermissionState>(() => ({ speech: 'undetermined', contacts: 'undetermined' }))
 }
+
+export function allowsAccess(permission: SpeechPermission | ContactsPermission): boolean {
+  return permission === 'granted' || permission === 'limited'
+}

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { Screen } from '@/components/screen/screen'
 import { useRuntime } from '@/lib/use-runtime'
+import { allowsAccess } from '@/stores/permission-store'
 import { PermissionExplainer } from './permission-explainer'
 
 export function ContactsPermissionScreen(): ReactNode {
   const { t } = useTranslation()
-  const hasAccess = useStore(
-    useRuntime().stores.permissions,
-    ({ contacts }) => contacts === 'granted' || contacts === 'limited'
+  const hasAccess = useStore(useRuntime().stores.permissions, ({ contacts }) =>
+    allowsAccess(contacts)
   )
   useFocusEffect(
     useCallback(() => {
